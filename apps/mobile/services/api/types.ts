@@ -1,0 +1,35 @@
+import type { components } from './schema.generated';
+
+type Schemas = components['schemas'];
+
+export type ApiError = Schemas['ApiError'];
+export type Campaign = Schemas['Campaign'];
+export type CampaignCredit = Schemas['CampaignCredit'];
+export type Card = Schemas['Card'];
+export type Coupon = Schemas['Coupon'];
+export type Discount = Schemas['Discount'];
+export type Ingredient = Schemas['Ingredient'];
+export type ListInvite = Schemas['ListInvite'];
+export type ListItem = Schemas['ListItem'];
+export type ListItemEdit = Schemas['ListItemEdit'];
+export type ListMember = Schemas['ListMember'];
+export type MonthlySaving = Schemas['MonthlySaving'];
+export type Notification = Schemas['Notification'];
+export type NotificationPage = Schemas['NotificationPage'];
+export type Offer = Schemas['Offer'];
+export type PointsEntry = Schemas['PointsEntry'];
+export type PointsPage = Schemas['PointsPage'];
+export type Profile = Schemas['Profile'];
+export type ProfileChanges = Schemas['ProfileChanges'];
+export type Receipt = Schemas['Receipt'];
+export type ReceiptLine = Schemas['ReceiptLine'];
+export type ReceiptPage = Schemas['ReceiptPage'];
+export type ReceiptSummary = Schemas['ReceiptSummary'];
+export type Recipe = Schemas['Recipe'];
+export type Reward = Schemas['Reward'];
+export type SavingsPage = Schemas['SavingsPage'];
+export type ShoppingList = Schemas['ShoppingList'];
+export type Store = Schemas['Store'];
+export type TokenPair = Schemas['TokenPair'];
+export type UnappliedCoupon = Schemas['UnappliedCoupon'];
+export type Voucher = Schemas['Voucher'];
