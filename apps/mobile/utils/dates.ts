@@ -1,0 +1,96 @@
+/**
+ * A `date` parameter is a calendar date, `YYYY-MM-DD`; these compare correctly as strings.
+ * An `instant` parameter is epoch milliseconds or an ISO 8601 timestamp.
+ */
+type Instant = number | string;
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+// Intl abbreviates September differently on iOS, Android and Node, so the names are fixed here.
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+
+// Constructing a formatter is slow on Hermes, and lists call this once per row.
+const dateFormatters = new Map<string | undefined, Intl.DateTimeFormat>();
+
+function getDateFormatter(timezone: string | undefined): Intl.DateTimeFormat {
+  const formatter =
+    dateFormatters.get(timezone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone: timezone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  dateFormatters.set(timezone, formatter);
+  return formatter;
+}
+
+/** Returns the calendar date of `instant` in the IANA `timezone` (default: the phone's). */
+export function getDateInTimezone(instant: Instant, timezone?: string): string {
+  return getDateFormatter(timezone).format(new Date(instant)).split('/').reverse().join('-');
+}
+
+/** Counts the days from `startDate` to `endDate`; negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}
+
+/** Tells whether `date` lies in the validity period; both ends are inclusive. */
+export function isValidOn(period: { validFrom: string; validTo: string }, date: string): boolean {
+  return period.validFrom <= date && date <= period.validTo;
+}
+
+/** Formats a date or a `YYYY-MM` month as `January`. */
+export function formatMonthName(date: string): string {
+  return MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '';
+}
+
+/** Formats a date or a `YYYY-MM` month as `Jan`. */
+export function formatShortMonth(date: string): string {
+  return formatMonthName(date).slice(0, 3);
+}
+
+/** Formats a date as `17 Jan`. */
+export function formatShortDate(date: string): string {
+  return `${Number(date.slice(8))} ${formatShortMonth(date)}`;
+}
+
+/** Formats a date as `17 Jan 2027`. */
+export function formatFullDate(date: string): string {
+  return `${formatShortDate(date)} ${date.slice(0, 4)}`;
+}
+
+/** Formats a period as `17 Jan`, `11–17 Jan` or `28 Jan – 3 Feb`. */
+export function formatDateRange(startDate: string, endDate: string): string {
+  if (startDate === endDate) return formatShortDate(endDate);
+  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  return isSameMonth
+    ? `${Number(startDate.slice(8))}–${formatShortDate(endDate)}`
+    : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
+}
+
+/** Formats an instant as `09:05` in the IANA `timezone` (default: the phone's). */
+export function formatTime(instant: Instant, timezone?: string): string {
+  return new Date(instant).toLocaleTimeString('en-GB', {
+    timeZone: timezone,
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+}
+
+/** Formats an instant as `17 Jan, 09:05` in the IANA `timezone` (default: the phone's). */
+export function formatDateTime(instant: Instant, timezone?: string): string {
+  return `${formatShortDate(getDateInTimezone(instant, timezone))}, ${formatTime(instant, timezone)}`;
+}

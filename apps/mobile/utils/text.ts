@@ -1,0 +1,22 @@
+/** Returns the comparison form of `text`: lower case, no accents, single spaces, no outer spaces. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Counts code points, as the server's limits do. `String.length` counts an emoji twice. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Shortens `text` to at most `maxLength` code points, including a trailing ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) return text;
+  const prefix = codePoints.slice(0, maxLength - 1).join('');
+  return `${prefix.trimEnd()}…`;
+}
