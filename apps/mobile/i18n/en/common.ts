@@ -1,0 +1,30 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  save: 'Save',
+  undo: 'Undo',
+  retry: 'Try again',
+  seeAll: 'See all',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  tabs: { index: 'Home', offers: 'Offers', lists: 'List', recipes: 'Recipes', card: 'Card' },
+  freshness: {
+    offline: 'Offline',
+    refreshFailed: 'Couldn’t refresh',
+    updatedToday: '{{status}} · Last updated today, {{time}}',
+    updatedYesterday: '{{status}} · Last updated yesterday, {{time}}',
+    updatedOn: '{{status}} · Last updated {{date}}, {{time}}',
+  },
+  loadFailed: { title: 'That didn’t load', message: 'Something went wrong on our side. Please try again.' },
+  offline: { title: 'You’re offline', message: 'Connect to the internet, then try again.' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen ran into a problem. Your lists and savings are safe.',
+  },
+  notFound: {
+    title: 'We can’t find that page',
+    message: 'The link may be old or incomplete.',
+    action: 'Go to Home',
+  },
+} as const;
