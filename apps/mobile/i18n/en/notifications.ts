@@ -1,1 +1,3 @@
-export const notifications = {} as const;
+export const notifications = {
+  channelName: 'Campaigns and coupons',
+} as const;

@@ -49,7 +49,8 @@ export function createDeviceNotifications(): DeviceNotifications {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android hides the banner of a silent notification.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });
