@@ -2,7 +2,6 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.damson.shopper';
 const PRIMARY_COLOR = '#6D28D9';
-const BRAND_COLOR = '#4C1D95';
 
 function assertHttpsApiUrl(apiUrl = ''): void {
   if (!URL.canParse(apiUrl) || new URL(apiUrl).protocol !== 'https:') {
@@ -38,7 +37,7 @@ export default function createConfig(): ExpoConfig {
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/adaptive-icon-monochrome.png',
-        backgroundColor: BRAND_COLOR,
+        backgroundColor: '#F1EBFD',
       },
       // The cache holds receipts and shopping lists.
       allowBackup: false,

@@ -33,7 +33,7 @@ export interface Sharing {
   shareText(message: string): Promise<void>;
   shareJsonFile(fileName: string, contents: string): Promise<void>;
   /** Deletes the copies that `shareJsonFile` left on the device. */
-  deleteSharedFiles(): Promise<void>;
+  deleteSharedFiles(): void;
 }
 
 export interface CrashReporter {

@@ -11,6 +11,6 @@ export function createExpoGoAdapters(fakes: Adapters): Adapters {
     secureStorage: deviceSecureStorage,
     brightness: createDeviceBrightness(),
     sharing: deviceSharing,
-    notifications: { ...createDeviceNotifications(), getPushToken: fakes.notifications.getPushToken },
+    notifications: { ...createDeviceNotifications(), getPushToken: () => fakes.notifications.getPushToken() },
   };
 }

@@ -16,6 +16,7 @@ import {
   type FakeNotifications,
   type FakeNotificationState,
 } from './fakeNotifications';
+import { makeAsync } from './makeAsync';
 
 type PushGatewayCall = ({ method: 'register' } & PushToken) | { method: 'unregister' };
 
@@ -46,23 +47,23 @@ export function createFakeAdapters(
     notifications: createFakeNotifications(notificationState),
     brightness: {
       isMaximized: false,
-      async maximize() {
+      maximize: makeAsync(() => {
         fakes.brightness.isMaximized = true;
-      },
-      async restore() {
+      }),
+      restore: makeAsync(() => {
         fakes.brightness.isMaximized = false;
-      },
+      }),
     },
     sharing: {
       texts: [],
       files: [],
-      async shareText(message) {
+      shareText: makeAsync((message) => {
         fakes.sharing.texts.push(message);
-      },
-      async shareJsonFile(fileName, contents) {
+      }),
+      shareJsonFile: makeAsync((fileName, contents) => {
         fakes.sharing.files.push({ fileName, contents });
-      },
-      async deleteSharedFiles() {
+      }),
+      deleteSharedFiles() {
         fakes.sharing.files = [];
       },
     },
@@ -75,21 +76,21 @@ export function createFakeAdapters(
     },
     backgroundDelivery: {
       isEnabled: false,
-      async enable() {
+      enable: makeAsync(() => {
         fakes.backgroundDelivery.isEnabled = true;
-      },
-      async disable() {
+      }),
+      disable: makeAsync(() => {
         fakes.backgroundDelivery.isEnabled = false;
-      },
+      }),
     },
     pushGateway: {
       calls: [],
-      async register(token, platform) {
+      register: makeAsync((token, platform) => {
         fakes.pushGateway.calls.push({ method: 'register', token, platform });
-      },
-      async unregister() {
+      }),
+      unregister: makeAsync(() => {
         fakes.pushGateway.calls.push({ method: 'unregister' });
-      },
+      }),
     },
     createPushGateway: () => fakes.pushGateway,
   };

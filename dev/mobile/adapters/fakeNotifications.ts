@@ -5,6 +5,8 @@ import type {
   NotificationTap,
 } from '@/services/adapters';
 
+import { makeAsync } from './makeAsync';
+
 export interface FakeNotificationState {
   permission: NotificationPermission;
   /** The shopper's answer to the system prompt. */
@@ -32,22 +34,22 @@ export function createFakeNotifications(initialState?: Partial<FakeNotificationS
     shown: [],
     systemSettingsOpenCount: 0,
 
-    getPermission: async () => fake.permission,
-    getPushToken: async () => ({ token: 'fake-push-token', platform: 'ios' }),
-    async requestPermission() {
+    getPermission: makeAsync(() => fake.permission),
+    getPushToken: () => Promise.resolve({ token: 'fake-push-token', platform: 'ios' }),
+    requestPermission: makeAsync(() => {
       if (fake.permission === 'undetermined') fake.permission = fake.promptAnswer;
       return fake.permission;
-    },
-    async openSystemSettings() {
+    }),
+    openSystemSettings: makeAsync(() => {
       fake.systemSettingsOpenCount += 1;
-    },
-    async show(content) {
+    }),
+    show: makeAsync((content) => {
       fake.shown.push(content);
       arrivalListeners.forEach((listener) => listener());
-    },
-    async dismissAll() {
+    }),
+    dismissAll: makeAsync(() => {
       fake.shown = [];
-    },
+    }),
     subscribeToArrivals(listener) {
       arrivalListeners.add(listener);
       return () => void arrivalListeners.delete(listener);

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import type { Adapters } from '@/services/adapters';
 
+import type * as ExpoGoAdapters from './expoGoAdapters';
 import { createFakeAdapters, type FakeAdapters } from './fakeAdapters';
 import type { FakeNotificationState } from './fakeNotifications';
 
@@ -20,6 +21,6 @@ export function createDevelopmentAdapters(apiUrl: string): Adapters {
     return window.fakeAdapters;
   }
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- expo-notifications warns when a browser loads it.
-  const { createExpoGoAdapters } = require('./expoGoAdapters') as typeof import('./expoGoAdapters');
+  const { createExpoGoAdapters } = require('./expoGoAdapters') as typeof ExpoGoAdapters;
   return createExpoGoAdapters(createFakeAdapters(apiUrl));
 }

@@ -38,7 +38,7 @@ export function createDeviceBrightness(): Brightness {
   }
 
   return {
-    maximize: () => enqueueCall(brightness.maximize),
-    restore: () => enqueueCall(brightness.restore),
+    maximize: () => enqueueCall(() => brightness.maximize()),
+    restore: () => enqueueCall(() => brightness.restore()),
   };
 }

@@ -22,7 +22,7 @@ export const deviceSharing: Sharing = {
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 
-  async deleteSharedFiles() {
+  deleteSharedFiles() {
     const directory = getSharedDirectory();
     if (directory.exists) directory.delete();
   },

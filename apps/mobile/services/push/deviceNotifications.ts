@@ -39,20 +39,21 @@ async function getPushToken(): Promise<PushToken | null> {
   // Without a Firebase configuration, Android's token call throws.
   if (platform === 'android' && !Constants.expoConfig?.android?.googleServicesFile) return null;
   await createChannel();
-  const { data } = await Notifications.getDevicePushTokenAsync();
-  return { token: String(data), platform };
+  const deviceToken = await Notifications.getDevicePushTokenAsync();
+  return { token: String(deviceToken.data), platform };
 }
 
 export function createDeviceNotifications(): DeviceNotifications {
   // Without a handler, both systems drop a notification that arrives in the foreground.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      // Android hides the banner of a silent notification.
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        // Android hides the banner of a silent notification.
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
   });
 
   return {

@@ -36,13 +36,13 @@ test('shareJsonFile replaces an earlier file of the same name', async () => {
 test('deleteSharedFiles removes the shared file', async () => {
   await deviceSharing.shareJsonFile('data.json', '{}');
 
-  await deviceSharing.deleteSharedFiles();
+  deviceSharing.deleteSharedFiles();
 
   expect(getSharedFile().exists).toBe(false);
 });
 
-test('deleteSharedFiles succeeds when no file exists', async () => {
-  await deviceSharing.deleteSharedFiles();
+test('deleteSharedFiles succeeds when no file exists', () => {
+  deviceSharing.deleteSharedFiles();
 
-  await expect(deviceSharing.deleteSharedFiles()).resolves.toBeUndefined();
+  expect(() => deviceSharing.deleteSharedFiles()).not.toThrow();
 });
