@@ -9,8 +9,27 @@ export interface Toast extends ToastContent {
   id: number;
 }
 
-/** The toast on screen. A new one replaces it, so feedback always belongs to the latest action. */
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+/** What the focused screen keeps at its bottom edge, which a toast must not cover. */
+interface ToastClearance {
+  footerHeight: number;
+  /** The height of the tab bar or safe area below the footer. The keyboard covers this part. */
+  footerOffset: number;
+}
+
+interface ToastState {
+  /** A new toast replaces the current one, so feedback always belongs to the latest action. */
+  toast: Toast | null;
+  clearance: ToastClearance;
+}
+
+export const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  clearance: { footerHeight: 0, footerOffset: 0 },
+}));
+
+export function setToastClearance(clearance: ToastClearance): void {
+  useToastStore.setState({ clearance });
+}
 
 let lastToastId = 0;
 

@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Damson',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -1,0 +1,16 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar, TABS } from '@/components/navigation/TabBar';
+import { RouteErrorBoundary } from '@/components/ui/RouteErrorBoundary';
+
+export const unstable_settings = { screenErrorBoundary: RouteErrorBoundary };
+
+export default function TabsLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

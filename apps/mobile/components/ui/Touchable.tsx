@@ -1,0 +1,14 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button by default, dimmed while pressed. */
+export function Touchable({ role = 'button', style, ...props }: TouchableProps) {
+  return <Pressable {...props} role={role} style={({ pressed }) => [style, pressed && styles.pressed]} />;
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+});
