@@ -1,0 +1,1 @@
+"""The Damson API server."""

@@ -1,0 +1,1 @@
+"""Shoppers, their sign-in, sessions and card."""

@@ -1,0 +1,1 @@
+"""CSV import of stores, offers and coupons."""

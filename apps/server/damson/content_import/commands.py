@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+commands = AppGroup("content", help="Publish stores, offers, coupons and images.")

@@ -1,0 +1,1 @@
+"""Points, campaigns, rewards and vouchers."""

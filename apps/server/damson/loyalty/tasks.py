@@ -1,0 +1,3 @@
+from damson.core.jobs import Schedule
+
+SCHEDULE: Schedule = {}

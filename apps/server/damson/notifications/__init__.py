@@ -1,0 +1,1 @@
+"""Notifications about campaigns and expiring coupons."""

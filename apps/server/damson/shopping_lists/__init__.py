@@ -1,0 +1,1 @@
+"""Shared shopping lists."""

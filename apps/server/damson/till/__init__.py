@@ -1,0 +1,1 @@
+"""The interface that tills call to price, report and void a basket."""

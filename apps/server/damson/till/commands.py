@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+commands = AppGroup("till", help="Manage till keys.")

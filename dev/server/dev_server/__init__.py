@@ -1,0 +1,1 @@
+"""Development entry point, seed data and stand-ins for the Damson server."""
