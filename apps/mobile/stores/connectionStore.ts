@@ -6,3 +6,7 @@ interface ConnectionState {
 }
 
 export const useConnectionStore = create<ConnectionState>()(() => ({ isOffline: false }));
+
+export function setOffline(isOffline: boolean): void {
+  if (useConnectionStore.getState().isOffline !== isOffline) useConnectionStore.setState({ isOffline });
+}

@@ -1,1 +1,37 @@
-export const errors = {} as const;
+export const errors = {
+  storageFailed: 'Your phone couldn’t store that change. Free some space, and stay online until it’s sent.',
+  queueFull: 'Too many changes are waiting. Connect to the internet to send them first.',
+  startFailed: {
+    title: 'Damson couldn’t start',
+    message: 'Your saved data couldn’t be read. Close the app and open it again.',
+  },
+  rejected: {
+    title: { one: 'A change wasn’t saved', other: '{{count}} changes weren’t saved' },
+    acknowledge: 'OK',
+    profile: 'Your profile',
+    listUnavailable: 'The list was deleted, or you’re no longer a member.',
+  },
+  unknown: 'Something went wrong. Please try again.',
+  /** Keyed by the API's error codes. */
+  byCode: {
+    no_connection: 'This needs a connection. Check your signal and try again.',
+    service_unavailable: 'Damson is busy right now. Please try again in a moment.',
+    rate_limited: 'Too many attempts. Wait a while, then try again.',
+    unauthorized: 'Please sign in again',
+    not_found: 'This is no longer available.',
+    validation_failed: 'Some of that isn’t valid. Check it and try again.',
+    invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+    invalid_credentials: 'That e-mail address and password don’t match.',
+    wrong_password: 'That isn’t your current password.',
+    coupon_expired: 'This coupon has expired.',
+    coupon_not_started: 'This coupon isn’t valid yet.',
+    insufficient_points: 'You don’t have enough points for this reward yet.',
+    reward_expired: 'This reward has ended.',
+    list_full: 'The list is full. It holds 300 items.',
+    list_limit_reached: 'You have 50 lists already. Delete or leave one first.',
+    member_limit_reached: 'This list has 8 members already.',
+    invite_invalid: 'That code is wrong, used or older than 48 hours. Ask for a new one.',
+    not_list_owner: 'Only the list’s owner can do that.',
+    owner_cannot_leave: 'You own this list, so you can only delete it.',
+  },
+} as const;

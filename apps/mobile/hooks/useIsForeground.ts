@@ -1,0 +1,9 @@
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const isForeground = (): boolean => focusManager.isFocused();
+
+/** `monitorConnection` keeps React Query's focus in step with the app's state. */
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, isForeground);
+}

@@ -1,0 +1,38 @@
+import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+import { recordServerTime } from '@/services/clock';
+import { setOffline } from '@/stores/connectionStore';
+
+import { toRequestError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface ApiRequest extends Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data'> {
+  bearerToken?: string;
+}
+
+/** Resolves with the response body, or rejects with a `RequestError`. */
+export type SendRequest = <Body = void>(request: ApiRequest) => Promise<Body>;
+
+/** Every response also tells the app that it is online, and what time the server has. */
+export function createTransport(apiUrl: string): SendRequest {
+  const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+
+  return async <Body>({ bearerToken, ...config }: ApiRequest): Promise<Body> => {
+    const sentAt = Date.now();
+    let response: AxiosResponse<Body>;
+    try {
+      response = await client.request<Body>({
+        ...config,
+        headers: bearerToken ? { Authorization: `Bearer ${bearerToken}` } : {},
+      });
+    } catch (error) {
+      if (isAxiosError(error)) setOffline(!error.response);
+      throw toRequestError(error);
+    }
+    setOffline(false);
+    const serverTime = Number(response.headers['server-time']);
+    if (serverTime) recordServerTime(serverTime, Date.now() - sentAt);
+    return response.data;
+  };
+}
