@@ -1,18 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
 import type * as Api from '@/services/api/types';
-import { getDateInTimezone } from '@/utils/dates';
 
-const RETAILER_TIMEZONE = 'Europe/Berlin';
-const MILLISECONDS_PER_DAY = 86_400_000;
+import { getRelativeDate, RETAILER_TIMEZONE } from './dates';
 
 export const SHOPPER_ID = '00000000-0000-4000-8000-000000000001';
-
-/** The retailer's date `dayOffset` days from today, as YYYY-MM-DD. */
-export function getRelativeDate(dayOffset: number): string {
-  const today = Date.parse(getDateInTimezone(Date.now(), RETAILER_TIMEZONE));
-  return new Date(today + dayOffset * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
-}
 
 export const getTimestamp = () => new Date().toISOString();
 

@@ -36,3 +36,5 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+jest.mock('socket.io-client', () => ({ io: require('./sockets').io }));

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import failOnConsole from 'jest-fail-on-console';
+import type { StoreApi } from 'zustand';
 
 failOnConsole({
   // Responses, storage reads and animation frames arrive between two awaits at a time that no test controls.
@@ -8,4 +9,17 @@ failOnConsole({
 });
 configure({ asyncUtilTimeout: 15_000 });
 
-beforeEach(() => AsyncStorage.clear());
+// Stores are module state, so each is recorded on creation and reset before every test.
+const mockStores = new Set<StoreApi<unknown>>();
+jest.mock('zustand/vanilla', () => ({
+  createStore: (initializer) => {
+    const store = jest.requireActual('zustand/vanilla').createStore(initializer);
+    mockStores.add(store);
+    return store;
+  },
+}));
+
+beforeEach(async () => {
+  mockStores.forEach((store) => store.setState(store.getInitialState(), true));
+  await AsyncStorage.clear();
+});
