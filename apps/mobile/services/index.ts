@@ -48,7 +48,13 @@ export function createServices(adapters: Adapters): Services {
   // A sign-out rotates the card's token, and may be delivered after the shopper has signed in again.
   const refetchCard = (): void => void queryClient.invalidateQueries({ queryKey: queryKeys.card });
   const pendingSignOuts = createPendingSignOuts(secureStorage, authApi, refetchCard);
-  const session = createSession({ credentials, pendingSignOuts, writeQueue, cachePersistence, crashReporter });
+  const session = createSession({
+    credentials,
+    pendingSignOuts,
+    writeQueue,
+    cachePersistence,
+    crashReporter,
+  });
   const openStream = createStreamOpener(apiUrl, () => credentials.getTokens()?.accessToken);
 
   function sendPendingRequests(): void {

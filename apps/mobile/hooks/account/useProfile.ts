@@ -10,7 +10,11 @@ import { useSessionStore } from '@/stores/sessionStore';
 export function useProfile(): Resource<Profile> {
   const { api } = useServices();
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
-  const profile = useResource({ queryKey: queryKeys.profile, queryFn: api.fetchProfile, enabled: isSignedIn });
+  const profile = useResource({
+    queryKey: queryKeys.profile,
+    queryFn: api.fetchProfile,
+    enabled: isSignedIn,
+  });
   const writes = useQueuedWrites('updateProfile');
   const data = useMemo(
     () => profile.data && writes.reduce((merged, write) => ({ ...merged, ...write.changes }), profile.data),
@@ -22,5 +26,8 @@ export function useProfile(): Resource<Profile> {
 /** The change shows at once and goes through the write queue. */
 export function useUpdateProfile(): (changes: ProfileChanges) => void {
   const { writeQueue } = useServices();
-  return useCallback((changes) => void writeQueue.enqueue([{ kind: 'updateProfile', changes }]), [writeQueue]);
+  return useCallback(
+    (changes) => void writeQueue.enqueue([{ kind: 'updateProfile', changes }]),
+    [writeQueue],
+  );
 }

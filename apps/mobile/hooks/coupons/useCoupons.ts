@@ -37,7 +37,9 @@ export function useActivateCoupons(): (coupons: Coupon[]) => void {
   const { writeQueue } = useServices();
   return useCallback(
     (coupons) =>
-      void writeQueue.enqueue(coupons.map(({ id, title }) => ({ kind: 'activateCoupon', couponId: id, title }))),
+      void writeQueue.enqueue(
+        coupons.map(({ id, title }) => ({ kind: 'activateCoupon', couponId: id, title })),
+      ),
     [writeQueue],
   );
 }

@@ -30,9 +30,8 @@ export function useVouchers(): Resource<Voucher[]> {
   const { api } = useServices();
   const today = useToday();
   const vouchers = useResource({ queryKey: queryKeys.vouchers, queryFn: api.fetchVouchers });
-  const data = vouchers.data?.map(
-    (voucher): Voucher =>
-      voucher.state === 'issued' && voucher.validTo < today ? { ...voucher, state: 'expired' } : voucher,
+  const data = vouchers.data?.map((voucher): Voucher =>
+    voucher.state === 'issued' && voucher.validTo < today ? { ...voucher, state: 'expired' } : voucher,
   );
   return { ...vouchers, data };
 }

@@ -11,7 +11,8 @@ export function createAuthApi(send: SendRequest) {
       send<TokenPair>({ method: 'POST', url: '/auth/password', data }),
     refreshTokens: (refreshToken: string) =>
       send<TokenPair>({ method: 'POST', url: '/auth/refresh', bearerToken: refreshToken }),
-    signOut: (refreshToken: string) => send({ method: 'POST', url: '/auth/signout', bearerToken: refreshToken }),
+    signOut: (refreshToken: string) =>
+      send({ method: 'POST', url: '/auth/signout', bearerToken: refreshToken }),
   };
 }
 

@@ -8,7 +8,8 @@ export function createNotificationsApi(send: SendRequest) {
       send<NotificationPage>({ url: '/me/notifications', params: { cursor } }),
     markNotificationsRead: (ids: string[]) =>
       send({ method: 'POST', url: '/me/notifications/read', data: { ids } }),
-    claimNotifications: () => fetchItems<Notification>(send, { method: 'POST', url: '/me/notifications/claim' }),
+    claimNotifications: () =>
+      fetchItems<Notification>(send, { method: 'POST', url: '/me/notifications/claim' }),
     registerPushToken: (token: string, platform: 'ios' | 'android') =>
       send({ method: 'PUT', url: '/me/push-token', data: { token, platform } }),
     unregisterPushToken: () => send({ method: 'DELETE', url: '/me/push-token' }),

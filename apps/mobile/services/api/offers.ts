@@ -7,6 +7,7 @@ export function createOffersApi(send: SendRequest) {
     fetchStores: () => fetchItems<Store>(send, { url: '/stores' }),
     fetchOffers: (storeId: string | null) => fetchItems<Offer>(send, { url: '/offers', params: { storeId } }),
     fetchCoupons: () => fetchItems<Coupon>(send, { url: '/coupons' }),
-    activateCoupon: (couponId: string) => send<Coupon>({ method: 'POST', url: `/coupons/${couponId}/activate` }),
+    activateCoupon: (couponId: string) =>
+      send<Coupon>({ method: 'POST', url: `/coupons/${couponId}/activate` }),
   };
 }

@@ -7,6 +7,7 @@ export function createSavingsApi(send: SendRequest) {
     fetchTotalSavedCents: async () => (await send<SavingsPage>({ url: '/me/savings' })).totalCents,
     fetchMonthlySavings: () => fetchItems<MonthlySaving>(send, { url: '/me/savings/months' }),
     fetchReceipts: (cursor: string | null) => send<ReceiptPage>({ url: '/me/receipts', params: { cursor } }),
-    fetchReceipt: (receiptId: string) => send<Receipt>({ url: `/me/receipts/${encodeURIComponent(receiptId)}` }),
+    fetchReceipt: (receiptId: string) =>
+      send<Receipt>({ url: `/me/receipts/${encodeURIComponent(receiptId)}` }),
   };
 }

@@ -47,7 +47,10 @@ function keepFirstPage(data: unknown): unknown {
 }
 
 /** Each resource has its own persister, so a tick on a list does not serialise every offer again. */
-export function createCachePersistence(queryClient: QueryClient, crashReporter: CrashReporter): CachePersistence {
+export function createCachePersistence(
+  queryClient: QueryClient,
+  crashReporter: CrashReporter,
+): CachePersistence {
   const persisters = new Map<unknown, Persister>(
     Object.entries(CACHE_BUDGET_BYTES).map(([resource, budgetBytes]) => [
       resource,

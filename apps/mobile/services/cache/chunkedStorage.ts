@@ -38,7 +38,9 @@ export function createChunkedStorage(budgetBytes: number): StringStorage {
         throw new RangeError(`${key} has ${byteCount} bytes, which exceeds its budget of ${budgetBytes}`);
       }
       const chunks = splitIntoChunks(value);
-      await AsyncStorage.multiSet(getChunkKeys(key).map((chunkKey, index) => [chunkKey, chunks[index] ?? PADDING_CHUNK]));
+      await AsyncStorage.multiSet(
+        getChunkKeys(key).map((chunkKey, index) => [chunkKey, chunks[index] ?? PADDING_CHUNK]),
+      );
     },
     removeItem: (key) => AsyncStorage.multiRemove(getChunkKeys(key)),
   };

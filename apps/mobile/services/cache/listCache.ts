@@ -12,7 +12,9 @@ import { queryKeys } from './queryKeys';
 function mergeItem(list: ShoppingList, item: ListItem): ShoppingList {
   const cachedItem = list.items.find(({ id }) => id === item.id);
   if (item.revision <= Math.max(list.revision, cachedItem?.revision ?? 0)) return list;
-  const items = cachedItem ? list.items.map((other) => (other === cachedItem ? item : other)) : [...list.items, item];
+  const items = cachedItem
+    ? list.items.map((other) => (other === cachedItem ? item : other))
+    : [...list.items, item];
   return { ...list, items, updatedAt: item.updatedAt };
 }
 

@@ -32,7 +32,9 @@ export function createCredentials({ secureStorage, authApi, send, onExpired }: D
 
   function setTokens(newTokens: TokenPair | null): Promise<void> {
     tokens = newTokens;
-    return tokens ? secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)) : secureStorage.removeItem(TOKENS_KEY);
+    return tokens
+      ? secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens))
+      : secureStorage.removeItem(TOKENS_KEY);
   }
 
   /** Throws if the session has ended, or now belongs to another shopper than `userId`. */

@@ -5,7 +5,8 @@ import type { ItemField, PutItemWrite } from '@/stores/writeQueueStore';
 
 import type { WriteQueue } from './writeQueue';
 
-export type NewItem = Pick<ListItem, 'text' | 'quantity'> & Partial<Pick<ListItem, 'sourceType' | 'sourceId'>>;
+export type NewItem = Pick<ListItem, 'text' | 'quantity'> &
+  Partial<Pick<ListItem, 'sourceType' | 'sourceId'>>;
 export type ItemChanges = Partial<Pick<ListItem, ItemField>>;
 
 /** Each action shows at once and goes through the write queue. The caller checks the limits of a list. */
@@ -45,7 +46,8 @@ export function createListActions(writeQueue: WriteQueue): ListActions {
     },
     renameList: (listId, name) => void writeQueue.enqueue([{ kind: 'renameList', listId, name }]),
     deleteList: ({ id, name }) => void writeQueue.enqueue([{ kind: 'deleteList', listId: id, name }]),
-    leaveList: ({ id, name }, userId) => void writeQueue.enqueue([{ kind: 'leaveList', listId: id, name, userId }]),
+    leaveList: ({ id, name }, userId) =>
+      void writeQueue.enqueue([{ kind: 'leaveList', listId: id, name, userId }]),
     addItems: (listId, items) => writeQueue.enqueue(items.map((item) => createItemWrite(listId, item))),
     changeItems: (listId, items, changes) =>
       void writeQueue.enqueue(items.map((item) => createChangeWrite(listId, item, changes))),

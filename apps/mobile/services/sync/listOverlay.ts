@@ -23,7 +23,9 @@ function applyItemWrite(
   if (!item) {
     // Only a creation or an Undo makes an item appear. Any other edit is of one that a member has deleted.
     const isCreatedOrRestored = !changedFields || changedFields.includes('deleted');
-    return isCreatedOrRestored ? { ...edit, ...authorship, id: itemId, createdAt, tickedBy, revision: 0 } : undefined;
+    return isCreatedOrRestored
+      ? { ...edit, ...authorship, id: itemId, createdAt, tickedBy, revision: 0 }
+      : undefined;
   }
   // The server already has this creation, and perhaps later edits by other members.
   if (!changedFields) return item;

@@ -36,7 +36,7 @@ export interface WriteQueue {
   flush(): void;
   /** Stops sending until the next `flush`. */
   pause(): void;
-  dismissRejectedWrites(): void;
+  dismissRejectedWrites: () => void;
 }
 
 /** Exponential backoff with jitter, so that phones do not return to a recovering server all at once. */

@@ -18,7 +18,11 @@ export function createWriteSender(api: Api, queryClient: QueryClient): (write: W
   async function sendAndCache(write: Write): Promise<void> {
     switch (write.kind) {
       case 'putItem':
-        return cacheItem(queryClient, write.listId, await api.putItem(write.listId, write.itemId, write.edit));
+        return cacheItem(
+          queryClient,
+          write.listId,
+          await api.putItem(write.listId, write.itemId, write.edit),
+        );
       case 'createList':
         return cacheList(queryClient, await api.createList(write.listId, write.name));
       case 'renameList':

@@ -1,0 +1,11 @@
+import { useTillEvents } from '@/hooks/savings/useTillEvents';
+import { useOfflineCopy } from '@/hooks/sync/useOfflineCopy';
+import { usePendingPath } from '@/hooks/usePendingPath';
+
+/** What runs while a shopper is signed in. It is a component so that its renders leave the navigator alone. */
+export function ShopperEffects({ isSetupComplete }: { isSetupComplete: boolean }) {
+  useOfflineCopy();
+  useTillEvents();
+  usePendingPath(isSetupComplete);
+  return null;
+}
