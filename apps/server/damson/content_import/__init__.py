@@ -1,1 +1,1 @@
-"""CSV import of stores, offers and coupons."""
+"""Publishes stores, offers and coupons from CSV files."""

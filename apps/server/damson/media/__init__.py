@@ -1,1 +1,1 @@
-"""Image storage and delivery."""
+"""Stores and serves the images of offers, coupons, recipes, campaigns and rewards."""
