@@ -21,6 +21,8 @@ from damson.coupons import routes as coupon_routes
 from damson.loyalty import routes as loyalty_routes
 from damson.loyalty import tasks as loyalty_tasks
 from damson.media import routes as media_routes
+from damson.media.commands import commands as media_commands
+from damson.media.service import init_media
 from damson.notifications import routes as notification_routes
 from damson.notifications import tasks as notification_tasks
 from damson.offers import routes as offer_routes
@@ -76,6 +78,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     init_rate_limits(app, adapters.rate_limit_storage_url)
     init_jobs(app, settings, adapters.broker_url, SCHEDULE)
     init_realtime(app, adapters)
+    init_media(app, settings.media_directory)
     app.cli.add_command(till_commands)
     app.cli.add_command(content_commands)
+    app.cli.add_command(media_commands)
     return app

@@ -2,7 +2,7 @@
 
 import re
 from contextlib import suppress
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from functools import lru_cache
 
 # Spreadsheets append midnight to date cells. Any other time of day is rejected, not dropped.
@@ -26,7 +26,7 @@ def parse_date(text: str) -> date:
     candidates = set()
     for date_format in _DATE_FORMATS:
         with suppress(ValueError):
-            candidates.add(datetime.strptime(date_text, date_format).date())
+            candidates.add(datetime.strptime(date_text, date_format).replace(tzinfo=UTC).date())
     if len(candidates) > 1:
         readings = " or ".join(candidate.isoformat() for candidate in sorted(candidates))
         raise ValueError(f"{text!r} is ambiguous: the order of day and month is unknown; write {readings}")

@@ -58,7 +58,9 @@ def read_sheet(path: Path, required_columns: Collection[str], known_columns: Col
                 name: cells[index] for name, index in indexes.items() if index < len(cells) and cells[index]
             }
         if len(rows) + len(problems) > MAX_ROW_COUNT:
-            raise ImportRejectedError([FileProblem(f"the file has more than {MAX_ROW_COUNT:,} rows; split it")])
+            raise ImportRejectedError(
+                [FileProblem(f"the file has more than {MAX_ROW_COUNT:,} rows; split it")]
+            )
     ignored_columns = [name for name in header.names if name and name not in known_columns]
     return Sheet(list(indexes), ignored_columns, rows, problems)
 
@@ -67,7 +69,9 @@ def _read_text(path: Path) -> str:
     with path.open("rb") as file:
         content = file.read(MAX_FILE_BYTES + 1)
     if len(content) > MAX_FILE_BYTES:
-        raise ImportRejectedError([FileProblem(f"the file is larger than {MAX_FILE_BYTES:,} bytes; split it")])
+        raise ImportRejectedError(
+            [FileProblem(f"the file is larger than {MAX_FILE_BYTES:,} bytes; split it")]
+        )
     advice = 'save it as "CSV UTF-8"'
     try:
         text = content.decode("utf-8-sig")
@@ -76,7 +80,9 @@ def _read_text(path: Path) -> str:
         message = f"the file's encoding is not UTF-8 (invalid byte on line {line_number}); {advice}"
         raise ImportRejectedError([FileProblem(message)]) from error
     if "\0" in text:
-        raise ImportRejectedError([FileProblem(f"the file contains NUL bytes, so it is not UTF-8 text; {advice}")])
+        raise ImportRejectedError(
+            [FileProblem(f"the file contains NUL bytes, so it is not UTF-8 text; {advice}")]
+        )
     return unicodedata.normalize("NFC", text)
 
 
@@ -127,7 +133,9 @@ def _iterate_records(text: str, header: _Header) -> Iterator[tuple[int, list[str
             yield row_number, [" ".join(cell.split()) for cell in cells]
 
 
-def _parse_records(lines: Iterable[str], delimiter: str, *, is_strict: bool) -> Iterator[tuple[int, list[str]]]:
+def _parse_records(
+    lines: Iterable[str], delimiter: str, *, is_strict: bool
+) -> Iterator[tuple[int, list[str]]]:
     row_number = 0
     try:
         for cells in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=is_strict):

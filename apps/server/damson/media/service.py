@@ -18,7 +18,7 @@ _HASH_LENGTH = 32
 images = UploadSet("images", extensions=("webp",))
 
 
-def configure_media(app: Flask, media_directory: Path) -> None:
+def init_media(app: Flask, media_directory: Path) -> None:
     """Store the images of `app` in `media_directory`."""
     app.config["UPLOADED_IMAGES_DEST"] = str(media_directory.resolve())
     app.config["UPLOADED_IMAGES_URL"] = MEDIA_URL_PREFIX

@@ -1,0 +1,54 @@
+"""The types of CSV cells: each parses the cell's text, then constrains the value."""
+
+import re
+from datetime import date
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
+
+from damson.content_import.dates import parse_date
+from damson.content_import.numbers import parse_euros, parse_number
+
+_SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?[eE]\+[0-9]+|[0-9][.,][0-9]+[eE][0-9]+")
+_FORMATTED_INTEGER = re.compile(r"[0-9]+[.,]00?|[0-9]{1,3}([.,][0-9]{3}){2,}")
+_SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|#+)")
+
+
+def check_text(text: str) -> str:
+    if _SPREADSHEET_ERROR.fullmatch(text):
+        raise ValueError(f"{text!r} is a spreadsheet's error value")
+    return text
+
+
+def check_reference(text: str) -> str:
+    """Reject an identifier that a spreadsheet has rewritten as a number, since it would match nothing."""
+    advice = "format the column as text and enter the value again"
+    if _SCIENTIFIC_NOTATION.fullmatch(text):
+        raise ValueError(f"{text!r} is in scientific notation, which has lost digits; {advice}")
+    if _FORMATTED_INTEGER.fullmatch(text):
+        raise ValueError(f"{text!r} is formatted as a number; {advice}")
+    return text
+
+
+def split_list(text: str) -> list[str]:
+    """Return the distinct items of a list separated by `,`, `;` or `|`, or of a PostgreSQL array."""
+    items = (item.strip(' "') for item in re.split(r"[,;|]", text.strip("{}")))
+    return list(dict.fromkeys(item for item in items if item))
+
+
+def split_references(text: str) -> list[str]:
+    # Checked whole first, because "4,00638E+12" would otherwise be split at its decimal comma.
+    return split_list(check_reference(text))
+
+
+Text = Annotated[str, StringConstraints(max_length=300), AfterValidator(check_text)]
+TextList = Annotated[list[Text], BeforeValidator(split_list)]
+Reference = Annotated[
+    str, StringConstraints(max_length=64), AfterValidator(check_text), AfterValidator(check_reference)
+]
+ReferenceList = Annotated[list[Reference], BeforeValidator(split_references)]
+Date = Annotated[date, BeforeValidator(parse_date)]
+Amount = Annotated[Decimal, Field(gt=0, le=100_000, decimal_places=2)]
+Euros = Annotated[Amount, BeforeValidator(parse_euros)]
+Count = Annotated[int, Field(ge=1, le=1_000_000), BeforeValidator(parse_number)]
