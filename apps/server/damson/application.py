@@ -4,6 +4,7 @@ from apiflask import APIFlask
 from flask_migrate import Migrate
 
 from damson.accounts import routes as account_routes
+from damson.accounts import sockets as account_sockets
 from damson.accounts import tasks as account_tasks
 from damson.accounts.tokens import init_tokens
 from damson.content_import.commands import commands as content_commands
@@ -31,6 +32,7 @@ from damson.privacy import tasks as privacy_tasks
 from damson.recipes import routes as recipe_routes
 from damson.savings import routes as savings_routes
 from damson.shopping_lists import routes as list_routes
+from damson.shopping_lists import sockets as list_sockets
 from damson.stores import routes as store_routes
 from damson.till import routes as till_routes
 from damson.till.commands import commands as till_commands
@@ -77,8 +79,10 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     init_tokens(app, settings)
     init_rate_limits(app, adapters.rate_limit_storage_url)
     init_jobs(app, settings, adapters.broker_url, SCHEDULE)
-    init_realtime(app, adapters)
     init_media(app, settings.media_directory)
+    socketio = init_realtime(app, adapters)
+    account_sockets.register_handlers(socketio)
+    list_sockets.register_handlers(socketio)
     app.cli.add_command(till_commands)
     app.cli.add_command(content_commands)
     app.cli.add_command(media_commands)

@@ -4,7 +4,6 @@ from typing import Literal
 
 from apiflask import APIFlask
 from pydantic import Field, SecretStr, ValidationError
-from socketio import RedisManager
 
 from damson.application import create_app
 from damson.core.adapters import Adapters
@@ -12,6 +11,7 @@ from damson.core.clock import SystemClock
 from damson.core.logs import configure_logging
 from damson.core.settings import Settings
 from damson.core.smtp import SmtpMailer
+from damson.core.socket_manager import RedisSocketManager
 
 
 class ProductionSettings(Settings):
@@ -42,9 +42,7 @@ def create_adapters(settings: ProductionSettings) -> Adapters:
         push_relay=None,
         broker_url=settings.redis_url,
         rate_limit_storage_url=settings.redis_url,
-        socket_manager=RedisManager(
-            settings.redis_url, redis_options={"socket_connect_timeout": 1, "socket_keepalive": True}
-        ),
+        socket_manager=RedisSocketManager(settings.redis_url),
         socket_async_mode="gevent",
     )
 

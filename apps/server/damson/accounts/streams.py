@@ -1,0 +1,74 @@
+"""Socket streams addressed to shoppers.
+
+A socket joins the room of its session, and each event names the sessions that are live when it is
+published. A session that has ended therefore receives nothing more, whichever server holds its socket.
+"""
+
+import logging
+from collections.abc import Callable, Collection, Mapping
+from functools import partial
+from uuid import UUID
+
+from flask_socketio import join_room
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+from sqlalchemy import Select, select
+
+from damson.accounts.authentication import Shopper, authenticate_access_token
+from damson.accounts.models import Session
+from damson.core.clock import get_now
+from damson.core.database import db, run_after_commit
+from damson.core.errors import ApiError, UnauthorizedError
+from damson.core.realtime import can_receive_events, get_socketio
+
+logger = logging.getLogger(__name__)
+
+SHOPPER_NAMESPACE = "/me/stream"
+
+
+def get_room_name(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def publish_after_commit(
+    user_ids: Collection[UUID] | Select[UUID],
+    namespace: str,
+    event: str,
+    payload: Mapping[str, object] | None = None,
+) -> None:
+    """Emit `event` to the live sessions of `user_ids` once the transaction commits."""
+    session_ids = db.session.scalars(
+        select(Session.id).where(Session.user_id.in_(user_ids), Session.expires_at > get_now())
+    )
+    rooms = [get_room_name(session_id) for session_id in session_ids]
+    # Socket.IO treats an empty room list as a broadcast to the namespace.
+    if rooms:
+        run_after_commit(partial(get_socketio().emit, event, payload, to=rooms, namespace=namespace))
+
+
+def publish_receipt(user_id: UUID, receipt_id: UUID) -> None:
+    publish_after_commit([user_id], SHOPPER_NAMESPACE, "receipt", {"receiptId": str(receipt_id)})
+
+
+def accept_socket(auth: object, authorize: Callable[[Shopper], object] | None = None) -> None:
+    """Subscribe the connecting socket, or refuse it with the code of the ApiError that `authorize` raises."""
+    if not can_receive_events():
+        raise SocketRefusedError("service_unavailable")
+    try:
+        shopper = authenticate_socket(auth)
+        if authorize:
+            authorize(shopper)
+        join_room(get_room_name(shopper.session_id))
+    except ApiError as error:
+        raise SocketRefusedError(error.code) from None
+    except Exception:
+        # Any other exception would leave the socket open without an answer.
+        logger.exception("socket connection failed")
+        raise SocketRefusedError("service_unavailable") from None
+
+
+def authenticate_socket(auth: object) -> Shopper:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    shopper = authenticate_access_token(token) if isinstance(token, str) else None
+    if shopper is None:
+        raise UnauthorizedError
+    return shopper

@@ -1,0 +1,1 @@
+"""Runs the server as production does, for the fault tests and the benchmarks."""
