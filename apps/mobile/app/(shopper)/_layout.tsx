@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { MoveOfferSheet } from '@/components/lists/MoveOfferSheet';
 import { RejectedWritesSheet } from '@/components/shell/RejectedWritesSheet';
 import { ShopperEffects } from '@/components/shell/ShopperEffects';
 import { ResourceView } from '@/components/ui/ResourceView';
@@ -35,6 +36,7 @@ export default function ShopperLayout() {
       </Stack>
       <ShopperEffects isSetupComplete={isSetupComplete} />
       <RejectedWritesSheet />
+      <MoveOfferSheet />
     </>
   );
 }

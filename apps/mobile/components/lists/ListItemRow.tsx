@@ -1,0 +1,144 @@
+import { memo } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+
+import { CheckMark } from '@/components/ui/CheckMark';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { createStyles } from '@/contexts/ThemeContext';
+import { t } from '@/i18n';
+import { spacing } from '@/theme/layout';
+import type { Match } from '@/utils/matching';
+import { formatItemLabel } from '@/utils/quantity';
+
+import { MatchTags } from './MatchTags';
+import { SwipeToDelete } from './SwipeToDelete';
+import { UnsentMark } from './UnsentMark';
+
+const ROW_PADDING = 10;
+const TAG_LINE_HEIGHT = 28;
+const TEXT_INSET = 50;
+
+export interface ListItemHandlers {
+  onToggle: (itemId: string, event: GestureResponderEvent) => void;
+  onEdit: (itemId: string) => void;
+  onDelete: (itemId: string) => void;
+}
+
+/** Only primitives and stable references, so that `memo` skips every row that an edit leaves unchanged. */
+interface ListItemRowProps extends Match, ListItemHandlers {
+  id: string;
+  text: string;
+  quantity: string | null;
+  isTicked: boolean;
+  isUnsent: boolean;
+  note?: string;
+  tickedByName?: string;
+}
+
+export const ListItemRow = memo(function ListItemRow({
+  id,
+  text,
+  quantity,
+  isTicked,
+  isUnsent,
+  note,
+  tickedByName,
+  offer,
+  coupon,
+  onToggle,
+  onEdit,
+  onDelete,
+}: ListItemRowProps) {
+  const styles = useStyles();
+  const hasTags = offer !== null || coupon !== null;
+  const labelParts = [
+    formatItemLabel({ text, quantity }),
+    note,
+    tickedByName && t('lists.item.tickedBy', { name: tickedByName }),
+    isUnsent && t('lists.unsent'),
+  ];
+
+  return (
+    <SwipeToDelete itemId={id} onDelete={() => onDelete(id)}>
+      <View style={styles.row}>
+        <View style={styles.main}>
+          <Touchable
+            role="checkbox"
+            aria-checked={isTicked}
+            aria-label={labelParts.filter(Boolean).join(', ')}
+            accessibilityActions={[{ name: 'delete', label: t('lists.item.delete') }]}
+            onAccessibilityAction={() => onDelete(id)}
+            onPress={(event) => onToggle(id, event)}
+            style={styles.checkbox}
+          >
+            <CheckMark isChecked={isTicked} />
+            <View style={[styles.body, hasTags && styles.bodyAboveTags]}>
+              <View style={styles.texts}>
+                <Text color={isTicked ? 'muted' : 'text'} style={isTicked && styles.tickedText}>
+                  {text}
+                  {quantity ? <Text color="muted">{` ${quantity}`}</Text> : null}
+                </Text>
+                {note !== undefined && (
+                  <Text variant="caption" color="muted">
+                    {note}
+                  </Text>
+                )}
+              </View>
+              {tickedByName !== undefined && (
+                <Text variant="caption" color="muted" numberOfLines={1} style={styles.tickedBy}>
+                  {tickedByName}
+                </Text>
+              )}
+            </View>
+            <View style={styles.status}>{isUnsent && <UnsentMark />}</View>
+          </Touchable>
+          {hasTags && (
+            <View style={styles.tags}>
+              <MatchTags offer={offer} coupon={coupon} />
+            </View>
+          )}
+        </View>
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="plain"
+          label={t('lists.item.editLabel', { name: text })}
+          onPress={() => onEdit(id)}
+        />
+      </View>
+    </SwipeToDelete>
+  );
+});
+
+const useStyles = createStyles(({ isLargeText }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xxs },
+  main: { flex: 1 },
+  checkbox: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    paddingVertical: ROW_PADDING,
+  },
+  body: {
+    flex: 1,
+    marginLeft: spacing.md,
+    ...(!isLargeText && { flexDirection: 'row', alignItems: 'center', gap: spacing.sm }),
+  },
+  // A control cannot contain another, so the tags are a sibling drawn over space that the checkbox keeps free.
+  bodyAboveTags: { marginBottom: TAG_LINE_HEIGHT - spacing.xxs },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: -(TAG_LINE_HEIGHT + ROW_PADDING - spacing.xs),
+    paddingLeft: TEXT_INSET,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  texts: { gap: spacing.xxs, ...(!isLargeText && { flex: 1 }) },
+  tickedText: { textDecorationLine: 'line-through' },
+  tickedBy: isLargeText ? {} : { maxWidth: '35%' },
+  // The width is reserved, so that the mark never changes how the text wraps.
+  status: { width: 20, alignItems: 'flex-end' },
+}));
