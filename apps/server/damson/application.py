@@ -4,6 +4,7 @@ from apiflask import APIFlask
 from flask_migrate import Migrate
 
 from damson.accounts import routes as account_routes
+from damson.accounts import sign_in_routes
 from damson.accounts import sockets as account_sockets
 from damson.accounts import tasks as account_tasks
 from damson.accounts.tokens import init_tokens
@@ -39,6 +40,7 @@ from damson.till.commands import commands as till_commands
 
 BLUEPRINTS = (
     health.blueprint,
+    sign_in_routes.blueprint,
     account_routes.blueprint,
     store_routes.blueprint,
     offer_routes.blueprint,
@@ -62,7 +64,13 @@ SCHEDULE = {
 
 def create_api() -> APIFlask:
     """Return the routes alone, which is enough to write the OpenAPI file."""
-    app = APIFlask("damson", title="Damson API", version="1.0.0", enable_openapi=False, static_folder=None)  # type: ignore[arg-type]
+    app = APIFlask(
+        "damson",
+        title="Damson API",
+        version="1.0.0",
+        enable_openapi=False,
+        static_folder=None,  # type: ignore[arg-type]  # Flask accepts None, which removes the route.
+    )
     init_openapi(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

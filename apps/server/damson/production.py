@@ -3,26 +3,22 @@
 from typing import Literal
 
 from apiflask import APIFlask
-from pydantic import Field, SecretStr, ValidationError
+from flask_mail import Mail
+from pydantic import Field, ValidationError
 
 from damson.application import create_app
 from damson.core.adapters import Adapters
 from damson.core.clock import SystemClock
 from damson.core.logs import configure_logging
+from damson.core.push_relay import HttpPushRelay
 from damson.core.settings import Settings
-from damson.core.smtp import SmtpMailer
+from damson.core.smtp import SmtpMailer, SmtpSettings
 from damson.core.socket_manager import RedisSocketManager
 
 
-class ProductionSettings(Settings):
+class ProductionSettings(Settings, SmtpSettings):
     public_url: str = Field(pattern=r"^https?://")
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
-    mail_server: str
-    mail_port: int
-    mail_use_tls: bool
-    mail_default_sender: str
-    mail_username: str | None = None
-    mail_password: SecretStr | None = None
     push_relay_url: str | None = Field(default=None, pattern=r"^https?://", repr=False)
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
@@ -38,8 +34,8 @@ def load_settings() -> ProductionSettings:
 def create_adapters(settings: ProductionSettings) -> Adapters:
     return Adapters(
         clock=SystemClock(),
-        mailer=SmtpMailer({}),
-        push_relay=None,
+        mailer=SmtpMailer(settings),
+        push_relay=HttpPushRelay(settings.push_relay_url) if settings.push_relay_url else None,
         broker_url=settings.redis_url,
         rate_limit_storage_url=settings.redis_url,
         socket_manager=RedisSocketManager(settings.redis_url),
@@ -50,4 +46,6 @@ def create_adapters(settings: ProductionSettings) -> Adapters:
 def create_production_app() -> APIFlask:
     settings = load_settings()
     configure_logging(settings.log_level)
-    return create_app(settings, create_adapters(settings))
+    app = create_app(settings, create_adapters(settings))
+    Mail(app)
+    return app

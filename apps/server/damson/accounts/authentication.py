@@ -8,7 +8,8 @@ from apiflask import HTTPTokenAuth
 from sqlalchemy import bindparam, select
 
 from damson.accounts.models import Session
-from damson.accounts.tokens import read_claims
+from damson.accounts.sessions import build_refresh_token_filter
+from damson.accounts.tokens import TokenClaims, read_claims
 from damson.core.clock import get_now
 from damson.core.database import db
 
@@ -17,9 +18,12 @@ from damson.core.database import db
 class Shopper:
     id: UUID
     session_id: UUID
+    claims: TokenClaims
 
 
 shopper_auth = HTTPTokenAuth(name="AccessToken", description="A shopper's access token.")
+refresh_auth = HTTPTokenAuth(name="RefreshToken", description="A shopper's refresh token.")
+session_auth = HTTPTokenAuth(name="AccessOrRefreshToken", description="Either token of a shopper's session.")
 
 SELECT_SESSION_USER_ID = select(Session.user_id).where(
     Session.id == bindparam("session_id"), Session.expires_at > bindparam("now")
@@ -32,10 +36,20 @@ def authenticate_access_token(token: str) -> Shopper | None:
     if claims is None or claims.token_type != "access":
         return None
     user_id = db.session.scalar(SELECT_SESSION_USER_ID, {"session_id": claims.session_id, "now": get_now()})
-    return Shopper(user_id, claims.session_id) if user_id else None
+    return Shopper(user_id, claims.session_id, claims) if user_id else None
+
+
+def authenticate_refresh_token(token: str) -> Shopper | None:
+    claims = read_claims(token)
+    if claims is None or claims.token_type != "refresh":
+        return None
+    user_id = db.session.scalar(select(Session.user_id).where(build_refresh_token_filter(claims)))
+    return Shopper(user_id, claims.session_id, claims) if user_id else None
 
 
 shopper_auth.verify_token(authenticate_access_token)
+refresh_auth.verify_token(authenticate_refresh_token)
+session_auth.verify_token(lambda token: authenticate_access_token(token) or authenticate_refresh_token(token))
 
 
 def get_shopper() -> Shopper:

@@ -1,14 +1,16 @@
 """Users and their cards."""
 
+from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import select, update
+from sqlalchemy.exc import IntegrityError
 
 from damson.accounts.models import CustomerToken, User
 from damson.accounts.rules import QR_PAYLOAD_PREFIX, generate_customer_token
 from damson.core.clock import get_now
 from damson.core.database import db
-from damson.core.errors import UnauthorizedError
+from damson.core.errors import UnauthorizedError, ValidationFailedError
 
 
 def create_user(email: str) -> User:
@@ -28,6 +30,27 @@ def lock_user(user_id: UUID) -> User:
     user = db.session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
     if user is None:
         raise UnauthorizedError
+    return user
+
+
+def get_user(user_id: UUID) -> User:
+    user = db.session.get(User, user_id)
+    if user is None:
+        raise UnauthorizedError
+    return user
+
+
+def update_profile(user_id: UUID, changes: Mapping[str, object]) -> User:
+    """`changes` maps column names of User to their new values."""
+    user = lock_user(user_id)
+    for column_name, value in changes.items():
+        setattr(user, column_name, value)
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        raise ValidationFailedError(
+            {"field": "preferredStoreId", "message": "No store has this id"}
+        ) from error
     return user
 
 

@@ -4,10 +4,11 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from flask import Flask
+from flask import Flask, Response, request
 from flask_sqlalchemy import SQLAlchemy
 from flask_sqlalchemy.session import Session
 from sqlalchemy import URL, DateTime, MetaData, Text, func, make_url
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from damson.core.settings import Settings
@@ -56,6 +57,16 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     db.session.info.setdefault("after_commit", []).append(callback)
 
 
+def commit_read_request(response: Response) -> Response:
+    """End a successful GET with COMMIT, because psycopg discards its prepared statements on ROLLBACK."""
+    if request.method == "GET" and response.status_code < 400 and db.session.registry.has():
+        try:
+            db.session.commit()
+        except DBAPIError:
+            logger.exception("commit after a read failed; the response is complete")
+    return response
+
+
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -70,3 +81,4 @@ def init_database(app: Flask, settings: Settings) -> None:
         "connect_args": {"connect_timeout": 3, "tcp_user_timeout": 10_000, "options": "-c timezone=UTC"},
     }
     db.init_app(app)
+    app.after_request(commit_read_request)

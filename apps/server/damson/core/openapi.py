@@ -43,7 +43,7 @@ def flatten_schema_names(schemas: dict[str, Any]) -> dict[str, Any]:
     return flattened
 
 
-def process_document(document: dict[str, Any]) -> dict[str, Any]:
+def process_document(document: dict[str, Any] | str) -> dict[str, Any]:
     serialized = NESTED_NAME_PATTERN.sub(r"\1", json.dumps(document))
     processed: dict[str, Any] = json.loads(APIFLASK_ERROR_NAME_PATTERN.sub(r"\1ApiError", serialized))
     components = processed.setdefault("components", {})

@@ -1,0 +1,14 @@
+from uuid import UUID
+
+from sqlalchemy import delete
+
+from damson.accounts.models import SignInCode, User
+from damson.accounts.service import lock_user
+from damson.core.database import db
+
+
+def delete_account(user_id: UUID) -> None:
+    """Foreign keys remove the shopper's other rows, and detach those that are kept anonymised."""
+    user = lock_user(user_id)
+    db.session.execute(delete(SignInCode).filter_by(email=user.email))
+    db.session.execute(delete(User).filter_by(id=user_id))
