@@ -2,7 +2,7 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
 > {

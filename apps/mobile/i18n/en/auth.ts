@@ -1,1 +1,56 @@
-export const auth = {} as const;
+export const auth = {
+  emailLabel: 'E-mail address',
+  sendCode: 'E-mail me a code',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  welcome: {
+    brand: 'Damson',
+    title: 'Pay less for\nyour weekly shop',
+    subtitle: 'Coupons, offers and points in one scan.',
+    emailPlaceholder: 'you@example.com',
+    usePassword: 'Use a password',
+  },
+  expired: {
+    title: 'Please sign in again',
+    subtitle: 'Your lists and changes are safe on this phone.',
+    showCard: 'At the till? Show my card',
+  },
+  code: {
+    title: 'Check your e-mail',
+    message: 'Enter the code we sent to {{email}}. It works for 10 minutes.',
+    passwordNote: 'We’ll then save the password you typed.',
+    label: '6-digit code',
+    paste: 'Paste code',
+    nothingToPaste: 'Copy the code from the e-mail first.',
+    submit: 'Continue',
+    resend: 'Send a new code',
+    resendCountdown: 'Nothing yet? Check your spam folder, or get a new code in {{time}}.',
+    resent: 'We’ve sent you a new code',
+  },
+  password: {
+    title: 'Sign in with a password',
+    label: 'Password',
+    hint: 'New here, or forgot it? Type the password you’d like to use.',
+    submit: 'Sign in',
+    rejectedTitle: 'That didn’t match an account',
+    rejectedMessage:
+      'Check for a typo. If you’re new or have forgotten your password, we’ll e-mail you a code and then save the one you typed.',
+  },
+  setup: {
+    title: 'Make it yours',
+    message: 'All of this is optional, and you can change it later in Settings.',
+    firstNameHint: 'People you share a list with will see it.',
+    storeTitle: 'My store',
+    storePrompt: 'Choose one to see its offers',
+    submit: 'Start saving',
+  },
+  validation: {
+    emailMissing: 'Enter your e-mail address.',
+    emailInvalid: 'That doesn’t look like an e-mail address. Check it for typos.',
+    codeIncomplete: 'Enter all {{length}} digits.',
+    passwordTooShort: 'Use at least {{length}} characters.',
+    passwordTooLong: 'That password is too long. Try a shorter one.',
+    currentPasswordMissing: 'Enter your current password.',
+    firstNameTooLong: 'Use {{length}} characters or fewer.',
+  },
+} as const;

@@ -1,3 +1,22 @@
 export const notifications = {
   channelName: 'Campaigns and coupons',
+  title: 'Notifications',
+  consent: {
+    title: 'Reminders',
+    subtitle: 'New campaigns and expiring coupons',
+    blockedTitle: 'Notifications are off',
+    blockedHint: 'Enable in system settings',
+  },
+  markAllRead: 'Mark all as read',
+  unreadCount: '{{count}} new',
+  allRead: 'You’re up to date',
+  unread: 'New',
+  today: 'Today, {{time}}',
+  yesterday: 'Yesterday, {{time}}',
+  empty: {
+    title: 'Nothing new',
+    enabledMessage: 'We’ll tell you here when a campaign starts or a coupon is about to expire.',
+    disabledMessage: 'Turn on reminders to hear when a campaign starts or a coupon is about to expire.',
+    action: 'Browse coupons',
+  },
 } as const;

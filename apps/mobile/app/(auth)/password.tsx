@@ -1,0 +1,1 @@
+export { PasswordSignInScreen as default } from '@/components/auth/PasswordSignInScreen';

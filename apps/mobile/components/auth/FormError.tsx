@@ -1,0 +1,13 @@
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+/** An error that belongs to a whole form and not to one labelled field. */
+export function FormError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <Text role="alert" variant="footnote" color="danger">
+      {message}
+    </Text>
+  );
+}

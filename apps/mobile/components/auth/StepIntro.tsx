@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { Illustration, type IllustrationName } from '@/components/ui/Illustration';
+import { Text } from '@/components/ui/Text';
+import { createStyles } from '@/contexts/ThemeContext';
+import { radii, spacing } from '@/theme/layout';
+
+interface StepIntroProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+}
+
+export function StepIntro({ illustration, title, message }: StepIntroProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.intro}>
+      <View style={styles.tile}>
+        <Illustration name={illustration} size={40} />
+      </View>
+      <Text role="heading" variant="largeTitle">
+        {title}
+      </Text>
+      {message !== undefined && <Text color="muted">{message}</Text>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  intro: { gap: spacing.xs, paddingBottom: spacing.sm },
+  tile: {
+    alignSelf: 'flex-start',
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.primaryTint,
+  },
+}));
