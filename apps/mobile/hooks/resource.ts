@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type QueryKey, type SkipToken } from '@tanstack/react-query';
 
 /** Server data as a screen sees it. `data` is the cached copy whenever there is one, also after an error. */
 export interface Resource<Data> {
@@ -20,7 +20,7 @@ export interface PagedResource<Page> extends Resource<Page> {
 
 interface ResourceOptions<Data> {
   queryKey: QueryKey;
-  queryFn: () => Promise<Data>;
+  queryFn: (() => Promise<Data>) | SkipToken;
   enabled?: boolean;
   staleTime?: number;
 }

@@ -1,3 +1,5 @@
+import { skipToken } from '@tanstack/react-query';
+
 import { useServices } from '@/contexts/ServicesContext';
 import { usePagedResource, useResource, type PagedResource, type Resource } from '@/hooks/resource';
 import type { Receipt, ReceiptPage, ReceiptSummary } from '@/services/api/types';
@@ -17,7 +19,10 @@ export function useRecentReceipts(): Resource<ReceiptSummary[]> {
   });
 }
 
-export function useReceipt(receiptId: string): Resource<Receipt> {
+export function useReceipt(receiptId: string | null): Resource<Receipt> {
   const { api } = useServices();
-  return useResource({ queryKey: queryKeys.receipt(receiptId), queryFn: () => api.fetchReceipt(receiptId) });
+  return useResource<Receipt>({
+    queryKey: queryKeys.receipt(receiptId),
+    queryFn: receiptId === null ? skipToken : () => api.fetchReceipt(receiptId),
+  });
 }

@@ -1,1 +1,30 @@
-export const card = {} as const;
+export const card = {
+  title: 'Your card',
+  subtitle: 'One scan applies coupons, offers and points',
+  qrLabel: 'Your personal QR code',
+  defaultName: 'Damson card',
+  scanHint: 'Hold this up to the scanner',
+  replace: 'Replace my card code',
+  points: { one: 'point', other: 'points' },
+  activeCoupons: { one: 'active coupon', other: 'active coupons' },
+  couponsWaiting: { one: '1 more coupon is waiting', other: '{{count}} more coupons are waiting' },
+  firstCouponsWaiting: { one: '1 coupon is waiting', other: '{{count}} coupons are waiting' },
+  activate: 'Activate',
+  activateWaiting: 'Activate the waiting coupons',
+  activationQueued: {
+    one: 'Waiting for connection. The till can’t see 1 coupon yet.',
+    other: 'Waiting for connection. The till can’t see {{count}} coupons yet.',
+  },
+  cachedNote: 'This code still works at the till. Sign in again to see your points and coupons.',
+  scan: {
+    saved: 'You saved {{amount}}',
+    noSavings: 'Your card was scanned',
+    tickItems: { one: 'Tick 1 item on {{list}}', other: 'Tick {{count}} items on {{list}}' },
+    ticked: { one: '1 item ticked on {{list}}', other: '{{count}} items ticked on {{list}}' },
+    stillToBuy: 'Still to buy: {{items}}',
+    stillToBuyMore: 'Still to buy: {{items}} and {{count}} more',
+    nothingLeft: 'That was everything on the list.',
+    done: 'Done',
+    viewReceipt: 'View receipt',
+  },
+} as const;

@@ -8,6 +8,7 @@ export const common = {
   retry: 'Try again',
   seeAll: 'See all',
   loading: 'Loading',
+  loadMore: 'Load more',
   clearSearch: 'Clear search',
   tabs: { index: 'Home', offers: 'Offers', lists: 'List', recipes: 'Recipes', card: 'Card' },
   freshness: {

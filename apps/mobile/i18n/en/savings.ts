@@ -1,1 +1,47 @@
-export const savings = {} as const;
+export const savings = {
+  title: 'Savings history',
+  totalLabel: 'Saved in total',
+  monthLabel: '{{month}}: {{amount}}',
+  chartLabel: 'Savings by month. {{months}}',
+  shops: 'Your shops',
+  moreDiscounts: { one: '1 more saving', other: '{{count}} more savings' },
+  voided: 'Cancelled',
+  empty: {
+    title: 'No savings yet',
+    message: 'Activate a coupon, then show your card at the till.',
+    action: 'See coupons',
+  },
+  discountType: { offer: 'Offer', coupon: 'Coupon', voucher: 'Voucher' },
+  titleWithQuantity: '{{title}} × {{quantity}}',
+  gift: 'Gift',
+  pointsEarned: { one: '+1 point', other: '+{{count}} points' },
+  stamp: 'Stamp {{count}}/{{goal}}',
+  stampCardFull: '{{title}} complete',
+  unapplied: {
+    title: 'Coupons that didn’t apply',
+    kept: 'Kept for later',
+    shortOf: '{{shortfall}} short of {{minSpend}}',
+    min_spend_not_met: 'Your shop was under the minimum spend',
+    product_not_in_basket: 'Not in your basket',
+    better_discount_applied: 'Another saving was better',
+    not_applied_by_till: 'The till didn’t deduct it',
+  },
+  receipt: {
+    title: 'Receipt',
+    voidedNote:
+      'The store cancelled this shop. Its savings and points were taken back, and its coupons returned.',
+    lines: 'What you bought',
+    untitledLine: 'Item {{productRef}}',
+    ineligible: 'Not eligible for savings or points',
+    discounts: 'Your savings',
+    subtotal: 'Before savings',
+    saved: 'Offers and coupons',
+    vouchers: 'Vouchers',
+    paid: 'You paid',
+    notFound: {
+      title: 'We can’t find that receipt',
+      message: 'It may belong to another account.',
+      action: 'See savings history',
+    },
+  },
+} as const;

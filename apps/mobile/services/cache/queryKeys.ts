@@ -14,7 +14,7 @@ export const queryKeys = {
   recentReceipts: ['recentReceipts'],
   receiptHistory: ['receiptHistory'],
   receipts: ['receipts'],
-  receipt: (receiptId: string) => ['receipts', receiptId] as const,
+  receipt: (receiptId: string | null) => ['receipts', receiptId] as const,
   loyalty: ['loyalty'],
   points: ['loyalty', 'points'],
   campaigns: ['loyalty', 'campaigns'],

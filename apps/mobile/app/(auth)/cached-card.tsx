@@ -1,0 +1,1 @@
+export { CachedCardScreen as default } from '@/components/card/CachedCardScreen';

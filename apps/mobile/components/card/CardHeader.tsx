@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
+import { t } from '@/i18n';
+import { spacing, TOUCH_TARGET } from '@/theme/layout';
+
+export function CardHeader({ leading, trailing }: { leading?: ReactNode; trailing?: ReactNode }) {
+  const { isLargeText } = useTheme();
+  return (
+    <View>
+      <View style={styles.row}>
+        {leading}
+        <Text role="heading" variant="largeTitle" color="onBrand" style={styles.title}>
+          {t('card.title')}
+        </Text>
+        {trailing}
+      </View>
+      {/* Large text would push the code off a small screen. */}
+      {!isLargeText && <Text color="onBrandMuted">{t('card.subtitle')}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.xs,
+  },
+  title: { flex: 1 },
+});

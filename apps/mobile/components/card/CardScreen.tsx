@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { ResourceView } from '@/components/ui/ResourceView';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useCard } from '@/hooks/card/useCard';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
+
+import { CardHeader } from './CardHeader';
+import { CardStats } from './CardStats';
+import { QrPanel, useQrSize } from './QrPanel';
+import { ScannerReadyDisplay } from './ScannerReadyDisplay';
+import { ScanResultSheet } from './ScanResultSheet';
+import { WaitingCoupons } from './WaitingCoupons';
+
+export function CardScreen() {
+  const card = useCard();
+  const isActive = useIsScreenActive();
+  const qrSize = useQrSize();
+
+  // Another phone may have rotated the token.
+  const { refetch } = card;
+  useEffect(() => {
+    if (isActive) void refetch();
+  }, [isActive, refetch]);
+
+  return (
+    <Screen background="brand" resource={card}>
+      {isActive && <ScannerReadyDisplay />}
+      <CardHeader />
+      {card.data ? (
+        <QrPanel qrPayload={card.data.qrPayload} />
+      ) : (
+        <Card>
+          <ResourceView resource={card} skeleton={<Skeleton height={qrSize} />}>
+            {() => null}
+          </ResourceView>
+        </Card>
+      )}
+      <CardStats />
+      <WaitingCoupons />
+      <ScanResultSheet isEnabled={isActive} />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { useIsFocused } from 'expo-router';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** iOS passes through `inactive` on its way out, and ignores brightness changes once in the background. */
+function isAppActive(): boolean {
+  return AppState.currentState !== 'inactive' && AppState.currentState !== 'background';
+}
+
+/** True while this screen is the one that the shopper is looking at. */
+export function useIsScreenActive(): boolean {
+  const isFocused = useIsFocused();
+  return useSyncExternalStore(subscribeToAppState, isAppActive) && isFocused;
+}
