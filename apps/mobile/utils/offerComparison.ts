@@ -31,3 +31,10 @@ export function findBestValueIds(offers: Offer[]): string[] {
 export function findBestDiscountIds(offers: Offer[]): string[] {
   return findBestIds(offers, (a, b) => b.discountPercent - a.discountPercent);
 }
+
+/** Resolves `ids` in their order. A link may repeat an id, or name an offer that has ended. */
+export function selectComparedOffers(offers: Offer[], ids: string[]): Offer[] {
+  return [...new Set(ids)]
+    .flatMap((id) => offers.find((offer) => offer.id === id) ?? [])
+    .slice(0, MAX_COMPARED_OFFERS);
+}

@@ -16,7 +16,6 @@ export const offers = {
   regularPriceLabel: 'Was {{price}}',
   saving: 'You save {{amount}}',
   facts: {
-    packSize: 'Pack size',
     unitPrice: 'Unit price',
     price: 'Price',
     discount: 'Discount',
@@ -24,7 +23,7 @@ export const offers = {
     validUntil: 'Valid until',
   },
   howItWorks: 'Show your card at the till to get this price.',
-  extraCoupon: 'Save {{amount}} more with a coupon',
+  extraCoupon: 'Extra {{value}} with a coupon',
   ended: { title: 'This offer isn’t available', message: 'It has ended, or your store doesn’t have it.' },
   empty: {
     title: 'No offers for this store right now',

@@ -1,9 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar, TABS } from '@/components/navigation/TabBar';
-import { RouteErrorBoundary } from '@/components/ui/RouteErrorBoundary';
-
-export const unstable_settings = { screenErrorBoundary: RouteErrorBoundary };
 
 export default function TabsLayout() {
   return (

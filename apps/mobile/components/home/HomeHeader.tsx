@@ -1,0 +1,88 @@
+import { useRouter } from 'expo-router';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { createStyles } from '@/contexts/ThemeContext';
+import { useProfile } from '@/hooks/account/useProfile';
+import { usePreferredStore } from '@/hooks/account/useStores';
+import { useNotifications } from '@/hooks/notifications/useNotifications';
+import { t } from '@/i18n';
+import { radii, spacing, TOUCH_TARGET } from '@/theme/layout';
+
+export function HomeHeader() {
+  const styles = useStyles();
+  const router = useRouter();
+  const firstName = useProfile().data?.firstName;
+  const store = usePreferredStore();
+  const unreadCount = useNotifications().data?.unreadCount ?? 0;
+  const [initial] = firstName ?? '';
+
+  return (
+    <View style={styles.header}>
+      <Touchable
+        aria-label={t('home.settings')}
+        onPress={() => router.push('/settings')}
+        style={styles.avatar}
+      >
+        {initial ? (
+          <Text weight="semibold" color="primary">
+            {initial.toUpperCase()}
+          </Text>
+        ) : (
+          <Icon name="person-outline" color="primary" />
+        )}
+      </Touchable>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {firstName ? t('home.namedGreeting', { name: firstName }) : t('home.greeting')}
+        </Text>
+        {store && (
+          <View style={styles.store}>
+            <Icon name="location-outline" size={14} color="muted" />
+            <Text variant="footnote" color="muted" numberOfLines={1} style={styles.storeName}>
+              {store.name}
+            </Text>
+          </View>
+        )}
+      </View>
+      <View>
+        <IconButton
+          icon="notifications-outline"
+          label={t('home.notifications', { count: unreadCount })}
+          onPress={() => router.push('/notifications')}
+        />
+        {unreadCount > 0 && <View style={styles.unreadMark} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
+  avatar: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.primaryTint,
+  },
+  titles: { flex: 1 },
+  store: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  storeName: { flexShrink: 1 },
+  unreadMark: {
+    position: 'absolute',
+    top: 9,
+    right: 10,
+    width: 12,
+    height: 12,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.danger,
+    pointerEvents: 'none',
+  },
+}));

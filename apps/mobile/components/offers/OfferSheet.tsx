@@ -1,0 +1,116 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { AddToListButton } from '@/components/lists/AddToListButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ResourceView } from '@/components/ui/ResourceView';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useCoupons } from '@/hooks/coupons/useCoupons';
+import { useOffers } from '@/hooks/offers/useOffers';
+import { t } from '@/i18n';
+import type { Offer } from '@/services/api/types';
+import { spacing } from '@/theme/layout';
+import { isCouponUsable } from '@/utils/couponOrder';
+import { formatCouponConditions, formatCouponValue } from '@/utils/couponText';
+import { formatDateRange } from '@/utils/dates';
+import { formatMoney } from '@/utils/money';
+import { formatPackSize, formatUnitPrice } from '@/utils/offerText';
+
+import { OfferPicture } from './OfferPicture';
+import { OfferPrice } from './OfferPrice';
+
+const PICTURE_HEIGHT = 168;
+
+interface OfferSheetProps {
+  /** The sheet is closed while this is undefined. */
+  offerId: string | undefined;
+  onClose(): void;
+}
+
+export function OfferSheet({ offerId, onClose }: OfferSheetProps) {
+  const offers = useOffers();
+  const offer = offers.data?.find(({ id }) => id === offerId);
+  return (
+    <Sheet
+      title={offer?.category ?? t('offers.title')}
+      isOpen={offerId !== undefined}
+      onClose={onClose}
+      footer={offer && <AddToListButton offer={offer} variant="filled" />}
+    >
+      <ResourceView resource={offers} skeleton={<Skeleton height={PICTURE_HEIGHT} />}>
+        {() =>
+          offer ? (
+            <OfferDetail offer={offer} onClose={onClose} />
+          ) : (
+            <EmptyState
+              illustration="shopping-cart"
+              title={t('offers.ended.title')}
+              message={t('offers.ended.message')}
+            />
+          )
+        }
+      </ResourceView>
+    </Sheet>
+  );
+}
+
+function OfferDetail({ offer, onClose }: { offer: Offer; onClose(): void }) {
+  const router = useRouter();
+  const coupons = (useCoupons().data ?? []).filter(
+    (coupon) => isCouponUsable(coupon) && coupon.productRefs.includes(offer.productRef),
+  );
+
+  return (
+    <>
+      <OfferPicture offer={offer} height={PICTURE_HEIGHT} />
+      <View>
+        <Text role="heading" variant="subheading">
+          {offer.title}
+        </Text>
+        <View style={styles.priceRow}>
+          <OfferPrice offer={offer} isLarge />
+          {offer.savingCents > 0 && (
+            <Tag tone="savings" label={t('offers.saving', { amount: formatMoney(offer.savingCents) })} />
+          )}
+        </View>
+        <Text variant="footnote" color="muted">
+          {t('offers.howItWorks')}
+        </Text>
+      </View>
+      <RowGroup>
+        {coupons.map((coupon) => (
+          <Row
+            key={coupon.id}
+            icon="ticket-outline"
+            title={t('offers.extraCoupon', { value: formatCouponValue(coupon) })}
+            subtitle={
+              coupon.state === 'activated' ? t('coupons.states.activated') : formatCouponConditions(coupon)
+            }
+            onPress={() => {
+              onClose();
+              router.push(`/coupons/${coupon.id}`);
+            }}
+          />
+        ))}
+        <Row title={formatPackSize(offer)} value={formatUnitPrice(offer)} />
+        <Row title={t('offers.facts.valid')} value={formatDateRange(offer.validFrom, offer.validTo)} />
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginVertical: spacing.xs,
+  },
+});

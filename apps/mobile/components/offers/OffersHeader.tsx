@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { usePreferredStore } from '@/hooks/account/useStores';
+import { t } from '@/i18n';
+import { GUTTER, spacing } from '@/theme/layout';
+import { formatShortStoreName } from '@/utils/storeName';
+
+const SEGMENTS = ['offers', 'coupons'] as const;
+type Segment = (typeof SEGMENTS)[number];
+
+interface OffersHeaderProps {
+  segment: Segment;
+  onChangeSegment(segment: Segment): void;
+  onChooseStore(): void;
+}
+
+export function OffersHeader({ segment, onChangeSegment, onChooseStore }: OffersHeaderProps) {
+  const store = usePreferredStore();
+  const storeName = store ? formatShortStoreName(store) : t('offers.stores.all');
+  return (
+    <>
+      <ScreenHeader
+        title={t('offers.title')}
+        actions={
+          <Chip
+            label={storeName}
+            aria-label={t('offers.stores.change', { name: storeName })}
+            icon="location-outline"
+            trailingIcon="chevron-down"
+            onPress={onChooseStore}
+          />
+        }
+      />
+      <View style={styles.segments}>
+        <SegmentedControl
+          options={SEGMENTS.map((value) => ({ value, label: t(`offers.segments.${value}`) }))}
+          value={segment}
+          onChange={onChangeSegment}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+});
