@@ -23,6 +23,7 @@ from damson.stores.models import Store
 from dev_server.databases import create_temporary_database
 from tests.support.fakes import FakeClock, RecordingMailer
 from tests.support.shoppers import SignedInShopper, create_client
+from tests.support.tills import TillClient
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -187,3 +188,8 @@ def record_statements(engine):
             event.remove(engine, "before_cursor_execute", append_statement)
 
     return record
+
+
+@pytest.fixture
+def till(app, store, clock):
+    return TillClient(app, store, clock)

@@ -12,7 +12,7 @@ from damson.application import create_app
 from damson.core.adapters import Adapters
 from damson.core.clock import SystemClock
 from damson.core.settings import Settings
-from dev_server import routes
+from dev_server import routes, stub_till
 from dev_server.mailer import ConsoleMailer
 
 DEFAULT_MEDIA_DIRECTORY = Path(__file__).parents[3] / ".output" / "media"
@@ -40,6 +40,7 @@ def create_development_app(database_url: str) -> APIFlask:
     )
     app = create_app(settings, adapters)
     app.register_blueprint(routes.create_blueprint(mailer))
+    app.register_blueprint(stub_till.blueprint)
     # The browser preview is served from Expo's port.
     CORS(app, expose_headers=["Server-Time", "Retry-After", "ETag"], max_age=600)
     return app

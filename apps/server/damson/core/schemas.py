@@ -1,11 +1,15 @@
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
+
+from damson.core.settings import build_public_url
 
 # The type of every string in a request. PostgreSQL cannot store NUL or a lone surrogate: the pattern
 # refuses the first, and matching it requires valid UTF-8, which refuses the second.
 Text = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
+
+ImageUrl = Annotated[str | None, AfterValidator(lambda path: build_public_url(path) if path else None)]
 
 
 class Schema(BaseModel):

@@ -1,3 +1,15 @@
-from damson.core.jobs import Schedule
+from celery import shared_task
+from celery.schedules import crontab
 
-SCHEDULE: Schedule = {}
+from damson.core.database import db
+from damson.core.jobs import Schedule
+from damson.loyalty import rewards
+
+
+@shared_task(name="loyalty.expire_vouchers")
+def expire_vouchers() -> None:
+    rewards.expire_vouchers()
+    db.session.commit()
+
+
+SCHEDULE: Schedule = {"loyalty.expire_vouchers": crontab(hour=0, minute=5)}

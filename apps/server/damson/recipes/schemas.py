@@ -1,10 +1,7 @@
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
-from pydantic import AfterValidator
-
-from damson.core.schemas import Schema
-from damson.core.settings import build_public_url
+from damson.core.schemas import ImageUrl, Schema
 
 
 class Ingredient(Schema):
@@ -19,7 +16,7 @@ class Recipe(Schema):
     occasion: Literal["quick", "everyday", "special"]
     minutes: int
     servings: int
-    image_url: Annotated[str, AfterValidator(build_public_url)] | None
+    image_url: ImageUrl
     steps: list[str]
     ingredients: list[Ingredient]
 
