@@ -1,7 +1,8 @@
-from contextlib import contextmanager
+from contextlib import ExitStack, closing, contextmanager
 from dataclasses import replace
 from datetime import timedelta
 from itertools import count
+from threading import Thread
 
 import flask_migrate
 import pytest
@@ -9,6 +10,7 @@ from hypothesis import settings as hypothesis_settings
 from socketio import Manager
 from sqlalchemy import event
 from sqlalchemy.orm import Session
+from werkzeug.serving import make_server
 
 from damson.accounts.service import create_user, get_qr_payload
 from damson.accounts.sessions import start_session
@@ -23,6 +25,7 @@ from damson.stores.models import Store
 from dev_server.databases import create_temporary_database
 from tests.support.fakes import FakeClock, RecordingMailer
 from tests.support.shoppers import SignedInShopper, create_client
+from tests.support.sockets import StreamSocket
 from tests.support.tills import TillClient
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -193,3 +196,20 @@ def record_statements(engine):
 @pytest.fixture
 def till(app, store, clock):
     return TillClient(app, store, clock)
+
+
+@pytest.fixture(scope="session")
+def server_url(migrated_app):
+    server = make_server("127.0.0.1", 0, migrated_app, threaded=True)
+    Thread(target=server.serve_forever, daemon=True).start()
+    yield f"http://127.0.0.1:{server.port}"
+    server.shutdown()
+
+
+@pytest.fixture
+def open_socket(app, server_url):
+    """`open_socket(namespace, auth)` returns a StreamSocket that is closed after the test."""
+    with ExitStack() as cleanup:
+        yield lambda namespace, auth: cleanup.enter_context(
+            closing(StreamSocket(server_url, namespace, auth))
+        )
