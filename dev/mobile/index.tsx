@@ -7,6 +7,7 @@ import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { createDevelopmentAdapters } from './adapters';
 import { getDevelopmentApiUrl } from './apiUrl';
+import { DeveloperPanel } from './panel/DeveloperPanel';
 
 declare global {
   interface Window {
@@ -19,7 +20,11 @@ window.preferencesStore = usePreferencesStore;
 const adapters = createDevelopmentAdapters(getDevelopmentApiUrl());
 
 function DevelopmentApp() {
-  return <Root adapters={adapters} />;
+  return (
+    <Root adapters={adapters}>
+      <DeveloperPanel />
+    </Root>
+  );
 }
 
 registerRootComponent(DevelopmentApp);

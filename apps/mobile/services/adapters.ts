@@ -1,5 +1,6 @@
-import type { AxiosInstance } from 'axios';
+import type { NotificationPermission } from '@/stores/notificationPermissionStore';
 
+import type { Api } from './api';
 import type { Notification } from './api/types';
 
 /** What the app needs from the device and the outside world. Each entry point supplies its own set. */
@@ -12,8 +13,8 @@ export interface Adapters {
   crashReporter: CrashReporter;
   notifications: DeviceNotifications;
   backgroundDelivery: BackgroundDelivery;
-  /** A factory, because the real gateway sends its requests through the signed-in shopper's client. */
-  createPushGateway(client: AxiosInstance): PushGateway;
+  /** A factory, because the real gateway sends its requests as the signed-in shopper. */
+  createPushGateway(api: Api): PushGateway;
 }
 
 /** Encrypted key-value storage. Keys contain only letters, digits, `.`, `-` and `_`. */
@@ -39,9 +40,6 @@ export interface Sharing {
 export interface CrashReporter {
   reportError(error: unknown): void;
 }
-
-/** `undetermined`: the app may show the system prompt. `denied`: only the system settings can grant it. */
-export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
 
 export type PushPlatform = 'ios' | 'android';
 

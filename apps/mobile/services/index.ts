@@ -53,7 +53,7 @@ export function createServices(adapters: Adapters): Services {
     pendingSignOuts,
     writeQueue,
     cachePersistence,
-    crashReporter,
+    adapters,
   });
   const openStream = createStreamOpener(apiUrl, () => credentials.getTokens()?.accessToken);
 

@@ -1,9 +1,5 @@
-import type {
-  DeviceNotifications,
-  NotificationContent,
-  NotificationPermission,
-  NotificationTap,
-} from '@/services/adapters';
+import type { DeviceNotifications, NotificationContent, NotificationTap } from '@/services/adapters';
+import type { NotificationPermission } from '@/stores/notificationPermissionStore';
 
 import { makeAsync } from './makeAsync';
 

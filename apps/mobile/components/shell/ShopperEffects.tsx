@@ -1,3 +1,4 @@
+import { useNotificationDelivery } from '@/hooks/notifications/useNotificationDelivery';
 import { useTillEvents } from '@/hooks/savings/useTillEvents';
 import { useOfflineCopy } from '@/hooks/sync/useOfflineCopy';
 import { usePendingPath } from '@/hooks/usePendingPath';
@@ -6,6 +7,7 @@ import { usePendingPath } from '@/hooks/usePendingPath';
 export function ShopperEffects({ isSetupComplete }: { isSetupComplete: boolean }) {
   useOfflineCopy();
   useTillEvents();
+  useNotificationDelivery();
   usePendingPath(isSetupComplete);
   return null;
 }

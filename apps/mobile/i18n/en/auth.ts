@@ -40,8 +40,6 @@ export const auth = {
     title: 'Make it yours',
     message: 'All of this is optional, and you can change it later in Settings.',
     firstNameHint: 'People you share a list with will see it.',
-    storeTitle: 'My store',
-    storePrompt: 'Choose one to see its offers',
     submit: 'Start saving',
   },
   validation: {

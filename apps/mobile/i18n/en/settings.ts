@@ -4,8 +4,13 @@ export const settings = {
   notSet: 'Not set',
   needsConnection: 'Needs a connection',
   signedInAs: 'Signed in as {{email}}',
-  firstName: { title: 'First name', optionalLabel: 'First name (optional)' },
-  allStores: 'All stores',
+  version: 'Damson {{version}}',
+  firstName: {
+    title: 'First name',
+    sheetTitle: 'What should we call you?',
+    optionalLabel: 'First name (optional)',
+  },
+  store: 'My store',
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   textSize: {
     title: 'Text size',
@@ -41,6 +46,7 @@ export const settings = {
     title: 'Sign out',
     confirmTitle: 'Sign out and lose changes?',
     message: {
+      zero: 'All your changes have now been sent.',
       one: '1 change hasn’t been sent yet. Connect to the internet first to keep it.',
       other: '{{count}} changes haven’t been sent yet. Connect to the internet first to keep them.',
     },
@@ -57,6 +63,7 @@ export const settings = {
     otherMembers: { one: '1 other person loses it too', other: '{{count}} other people lose it too' },
     confirmationWord: 'DELETE',
     confirmationLabel: 'Type {{word}} to confirm',
+    unconfirmed: 'First type {{word}} above',
     submit: 'Delete my account',
     deleted: 'Your account has been deleted',
   },

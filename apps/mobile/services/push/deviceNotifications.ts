@@ -4,7 +4,8 @@ import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 
 import { t } from '@/i18n';
-import type { DeviceNotifications, NotificationPermission, PushToken } from '@/services/adapters';
+import type { DeviceNotifications, PushToken } from '@/services/adapters';
+import type { NotificationPermission } from '@/stores/notificationPermissionStore';
 
 /** Also the `defaultChannel` in app.config.ts, which receives the relay's messages. */
 const CHANNEL_ID = 'reminders';

@@ -1,14 +1,6 @@
-import type { AxiosInstance } from 'axios';
-
 import type { PushGateway } from '@/services/adapters';
+import type { Api } from '@/services/api';
 
-export function createApiPushGateway(client: AxiosInstance): PushGateway {
-  return {
-    async register(token, platform) {
-      await client.put('/me/push-token', { token, platform });
-    },
-    async unregister() {
-      await client.delete('/me/push-token');
-    },
-  };
+export function createApiPushGateway(api: Api): PushGateway {
+  return { register: api.registerPushToken, unregister: api.unregisterPushToken };
 }

@@ -1,6 +1,7 @@
-import type { CrashReporter } from '@/services/adapters';
+import type { Adapters } from '@/services/adapters';
 import type { TokenPair } from '@/services/api/types';
 import type { CachePersistence } from '@/services/cache/cachePersistence';
+import { clearDevice } from '@/services/device/clearDevice';
 import type { WriteQueue } from '@/services/sync/writeQueue';
 import { erasePersonalStores } from '@/stores/persistedStore';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -13,7 +14,7 @@ interface Dependencies {
   pendingSignOuts: PendingSignOuts;
   writeQueue: WriteQueue;
   cachePersistence: CachePersistence;
-  crashReporter: CrashReporter;
+  adapters: Adapters;
 }
 
 export interface Session {
@@ -28,14 +29,14 @@ export interface Session {
 
 /** The write queue's owner is the record of whose data the phone holds. */
 export function createSession(dependencies: Dependencies): Session {
-  const { credentials, pendingSignOuts, writeQueue, cachePersistence, crashReporter } = dependencies;
+  const { credentials, pendingSignOuts, writeQueue, cachePersistence, adapters } = dependencies;
   let restoration: Promise<void> | null = null;
 
   async function restoreFromStorage(): Promise<void> {
     const [userId, tokens] = await Promise.all([
       writeQueue.restore(),
       // An unreadable keystore costs a sign-in, not the queued edits.
-      credentials.restoreTokens().catch((error: unknown) => crashReporter.reportError(error)),
+      credentials.restoreTokens().catch((error: unknown) => adapters.crashReporter.reportError(error)),
       cachePersistence.restore(),
     ]);
     if (userId === null) {
@@ -48,7 +49,7 @@ export function createSession(dependencies: Dependencies): Session {
 
   async function signIn(tokens: TokenPair): Promise<void> {
     if (useSessionStore.getState().userId !== tokens.userId) {
-      await Promise.all([cachePersistence.erase(), erasePersonalStores()]);
+      await Promise.all([cachePersistence.erase(), erasePersonalStores(), clearDevice(adapters)]);
     }
     await writeQueue.setOwner(tokens.userId);
     await credentials.setTokens(tokens);
@@ -70,6 +71,7 @@ export function createSession(dependencies: Dependencies): Session {
       credentials.setTokens(null),
       cachePersistence.erase(),
       erasePersonalStores(),
+      clearDevice(adapters),
     ]);
   }
 

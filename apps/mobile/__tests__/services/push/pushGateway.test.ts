@@ -1,28 +1,21 @@
-import { create } from 'axios';
-
+import { createApi } from '@/services/api';
 import { createApiPushGateway } from '@/services/push/pushGateway';
 
-function createGateway() {
-  const adapter = jest.fn(async (config) => ({ status: 204, statusText: '', data: '', headers: {}, config }));
-  return { gateway: createApiPushGateway(create({ adapter })), getRequest: () => adapter.mock.lastCall![0] };
-}
+const send = jest.fn();
+const gateway = createApiPushGateway(createApi(send));
 
 test('register sends the token and its platform', async () => {
-  const { gateway, getRequest } = createGateway();
-
   await gateway.register('device-token', 'android');
 
-  expect(getRequest()).toMatchObject({
-    method: 'put',
+  expect(send).toHaveBeenLastCalledWith({
+    method: 'PUT',
     url: '/me/push-token',
-    data: '{"token":"device-token","platform":"android"}',
+    data: { token: 'device-token', platform: 'android' },
   });
 });
 
 test('unregister deletes the token', async () => {
-  const { gateway, getRequest } = createGateway();
-
   await gateway.unregister();
 
-  expect(getRequest()).toMatchObject({ method: 'delete', url: '/me/push-token' });
+  expect(send).toHaveBeenLastCalledWith({ method: 'DELETE', url: '/me/push-token' });
 });

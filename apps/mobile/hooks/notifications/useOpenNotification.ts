@@ -1,0 +1,18 @@
+import { useCallback } from 'react';
+
+import type { NotificationTap } from '@/services/adapters';
+import { setPendingPath } from '@/stores/pendingPathStore';
+
+import { useMarkNotificationsRead } from './useMarkNotificationsRead';
+
+/** The pending path opens once the navigator is mounted, so this also works on a cold start. */
+export function useOpenNotification(): (notification: NotificationTap) => void {
+  const { mutate: markRead } = useMarkNotificationsRead();
+  return useCallback(
+    ({ id, path }) => {
+      markRead([id]);
+      setPendingPath(path);
+    },
+    [markRead],
+  );
+}
