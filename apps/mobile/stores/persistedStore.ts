@@ -19,6 +19,11 @@ export function createPersistedStore<State extends object>(
       name,
       version: FORMAT_VERSION,
       storage: createJSONStorage(() => AsyncStorage),
+      // Loading is asynchronous, and a change made in the meantime is newer than the stored state.
+      merge: (storedState, currentState) =>
+        currentState === initialState
+          ? { ...initialState, ...(storedState as Partial<State>) }
+          : currentState,
     }),
   );
 }
