@@ -5,8 +5,10 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// Reanimated's mock omits this hook. expo-router's testing library installs that mock too.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
 jest.mock(

@@ -1,10 +1,10 @@
 export const loyalty = {
   title: 'Loyalty',
+  showCard: 'Show card',
   pointCount: { one: '1 point', other: '{{points}} points' },
   balance: {
     unit: { one: 'point', other: 'points' },
     earningRate: '1 point for every euro you spend',
-    label: '{{balance}}. Points history',
   },
   campaign: {
     stampsUnit: 'stamps',
@@ -20,24 +20,23 @@ export const loyalty = {
     title: 'Your vouchers',
     pastTitle: 'Past vouchers',
     states: { issued: 'Ready', used: 'Used', expired: 'Expired' },
-    appliesAtNextScan: 'Applies at your next scan',
-    useBy: 'Use by {{date}}',
-    redeemedOn: 'Redeemed on {{date}}',
-    expiredOn: 'Was valid until {{date}}',
-    showCard: 'Show card',
+    details: {
+      issued: 'Applies at your next scan, until {{date}}',
+      used: 'Redeemed on {{date}}',
+      expired: 'Was valid until {{date}}',
+    },
   },
   rewards: {
     title: 'Rewards',
     redeem: 'Redeem',
     redeemLabel: 'Redeem {{title}}',
     costAndShortfall: '{{cost}} · {{shortfall}} to go',
-    pointsMissing: { one: 'You need 1 more point', other: 'You need {{points}} more points' },
+    pointsMissing: 'You need {{shortfall}} more',
     emptyTitle: 'No rewards right now',
     emptyMessage: 'Your points stay yours. Keep showing your card at the till, and check back soon.',
   },
   redeem: {
     title: 'Redeem this reward?',
-    cost: 'Cost',
     balanceAfter: 'You’ll have left',
     useBy: 'Use by',
     giftHint: 'Show your card at the till and you’ll be handed your gift.',
@@ -59,6 +58,5 @@ export const loyalty = {
     },
     emptyTitle: 'No points yet',
     emptyMessage: 'Show your card at the till to earn 1 point for every euro you spend.',
-    showCard: 'Show my card',
   },
 } as const;

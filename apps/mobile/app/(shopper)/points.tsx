@@ -1,0 +1,1 @@
+export { PointsHistoryScreen as default } from '@/components/loyalty/PointsHistoryScreen';
