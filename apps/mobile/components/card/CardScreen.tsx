@@ -1,15 +1,18 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCard } from '@/hooks/card/useCard';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
+import { t } from '@/i18n';
 
 import { CardHeader } from './CardHeader';
 import { CardStats } from './CardStats';
 import { QrPanel, useQrSize } from './QrPanel';
+import { ReplaceCardSheet } from './ReplaceCardSheet';
 import { ScannerReadyDisplay } from './ScannerReadyDisplay';
 import { ScanResultSheet } from './ScanResultSheet';
 import { WaitingCoupons } from './WaitingCoupons';
@@ -18,6 +21,7 @@ export function CardScreen() {
   const card = useCard();
   const isActive = useIsScreenActive();
   const qrSize = useQrSize();
+  const [isReplacing, setIsReplacing] = useState(false);
 
   // Another phone may have rotated the token.
   const { refetch } = card;
@@ -28,7 +32,17 @@ export function CardScreen() {
   return (
     <Screen background="brand" resource={card}>
       {isActive && <ScannerReadyDisplay />}
-      <CardHeader />
+      <CardHeader
+        trailing={
+          <IconButton
+            icon="refresh"
+            label={t('card.replace')}
+            variant="plain"
+            color="onBrand"
+            onPress={() => setIsReplacing(true)}
+          />
+        }
+      />
       {card.data ? (
         <QrPanel qrPayload={card.data.qrPayload} />
       ) : (
@@ -40,6 +54,7 @@ export function CardScreen() {
       )}
       <CardStats />
       <WaitingCoupons />
+      <ReplaceCardSheet isOpen={isReplacing} onClose={() => setIsReplacing(false)} />
       <ScanResultSheet isEnabled={isActive} />
     </Screen>
   );
