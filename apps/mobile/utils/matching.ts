@@ -1,5 +1,6 @@
 import type { Coupon, ListItem, Offer, ReceiptLine } from '@/services/api/types';
 
+import { isCouponUsable } from './couponOrder';
 import { normalizeText } from './text';
 
 interface Promotion {
@@ -100,7 +101,7 @@ export function findMatch(index: MatchIndex, { text, sourceType, sourceId }: Mat
   const offer = sourceOffer ?? index.offers.byName.get(nameKey)?.[0] ?? null;
   const couponsForOffer = offer ? index.coupons.byProductRef.get(offer.productRef) : undefined;
   const [coupon = null] = [...(couponsForOffer ?? []), ...(index.coupons.byName.get(nameKey) ?? [])]
-    .filter(({ state }) => state !== 'used_up' && state !== 'expired')
+    .filter(isCouponUsable)
     .sort(
       (a, b) =>
         getPackSaving(index, b, offer) - getPackSaving(index, a, offer) || a.validTo.localeCompare(b.validTo),

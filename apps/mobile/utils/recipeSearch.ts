@@ -2,6 +2,7 @@ import type { Recipe } from '@/services/api/types';
 
 import { findMatch, type MatchIndex } from './matching';
 import { normalizeText } from './text';
+import { createQueryPredicate } from './textSearch';
 
 export interface RankedRecipe {
   recipe: Recipe;
@@ -10,11 +11,10 @@ export interface RankedRecipe {
 
 /** Returns the recipes whose title and ingredients together contain every word of `query`. */
 export function searchRecipes(recipes: Recipe[], query: string): Recipe[] {
-  const words = normalizeText(query).split(' ');
-  return recipes.filter(({ title, ingredients }) => {
-    const searchText = normalizeText([title, ...ingredients.map(({ name }) => name)].join(' '));
-    return words.every((word) => searchText.includes(word));
-  });
+  const isMatch = createQueryPredicate(query);
+  return recipes.filter(({ title, ingredients }) =>
+    isMatch(normalizeText([title, ...ingredients.map(({ name }) => name)].join(' '))),
+  );
 }
 
 /** Ranks the recipes that use a current offer by how many they use; ties go to the shorter recipe. */

@@ -6,18 +6,18 @@ import { getPackCount } from './quantity';
 export interface SavingsEstimate {
   savingCents: number;
   offerCount: number;
-  coupons: Coupon[];
+  couponIds: string[];
 }
 
-type EstimatedItem = Pick<ListItem, 'text' | 'quantity' | 'ticked' | 'sourceType' | 'sourceId'>;
+type EstimatedItem = Pick<ListItem, 'text' | 'quantity' | 'sourceType' | 'sourceId'>;
 
-/** Estimates the saving on the open `items` from the per-pack amounts that the server supplies. */
+/** Estimates the saving on `items` from the per-pack amounts that the server supplies. */
 export function estimateSavings(index: MatchIndex, items: EstimatedItem[]): SavingsEstimate {
   const offerIds = new Set<string>();
   const couponSavings = new Map<Coupon, number>();
   let savingCents = 0;
 
-  for (const item of items.filter(({ ticked }) => !ticked)) {
+  for (const item of items) {
     const { offer, coupon } = findMatch(index, item);
     const packCount = getPackCount(item.quantity);
     if (offer) {
@@ -36,5 +36,5 @@ export function estimateSavings(index: MatchIndex, items: EstimatedItem[]): Savi
     // A fixed coupon pays its value once per basket, however many packs it covers.
     savingCents += Math.min(couponSavingCents, coupon.valueCents ?? Infinity);
   }
-  return { savingCents, offerCount: offerIds.size, coupons: [...couponSavings.keys()] };
+  return { savingCents, offerCount: offerIds.size, couponIds: [...couponSavings.keys()].map(({ id }) => id) };
 }

@@ -1,5 +1,5 @@
+import { BadgeButton } from '@/components/ui/BadgeButton';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { useAddItems } from '@/hooks/lists/useAddItems';
 import { useDeleteItems } from '@/hooks/lists/useDeleteItems';
 import { useRecentList } from '@/hooks/lists/useRecentList';
@@ -11,7 +11,7 @@ import { buildNewList, buildOfferItem, findOpenOfferItem } from '@/utils/listIte
 
 interface AddToListButtonProps {
   offer: Offer;
-  variant: 'icon' | 'text';
+  variant: 'icon' | 'text' | 'filled';
 }
 
 /** Adds `offer` to the most recent list, or takes it off again if it is already open there. */
@@ -38,21 +38,25 @@ export function AddToListButton({ offer, variant }: AddToListButtonProps) {
     ? t('lists.offer.removeLabel', { title: offer.title, name: list.name })
     : t('lists.offer.addLabel', { title: offer.title });
 
-  if (variant === 'text') {
+  if (variant !== 'icon') {
     return (
       <Button
         label={openItem ? t('lists.offer.onList') : t('lists.offer.add')}
         aria-label={label}
         icon={openItem && 'checkmark'}
-        variant="tinted"
-        isCompact
+        variant={variant === 'filled' && !openItem ? 'filled' : 'tinted'}
+        isCompact={variant === 'text'}
         onPress={toggleOffer}
       />
     );
   }
-  return openItem ? (
-    <IconButton icon="checkmark" label={label} variant="filled" onPress={toggleOffer} />
-  ) : (
-    <IconButton icon="add" label={label} color="primary" onPress={toggleOffer} />
+  return (
+    <BadgeButton
+      icon={openItem ? 'checkmark' : 'add'}
+      color={openItem ? 'onPrimary' : 'primary'}
+      isFilled={openItem !== undefined}
+      label={label}
+      onPress={toggleOffer}
+    />
   );
 }

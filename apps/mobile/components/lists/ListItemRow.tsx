@@ -1,14 +1,15 @@
 import { memo } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
 
 import { CheckMark } from '@/components/ui/CheckMark';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/contexts/ThemeContext';
+import type { ItemDetails } from '@/hooks/lists/useItemDetails';
+import type { ItemHandlers } from '@/hooks/lists/useItemHandlers';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/layout';
-import type { Match } from '@/utils/matching';
 import { formatItemLabel } from '@/utils/quantity';
 
 import { MatchTags } from './MatchTags';
@@ -19,21 +20,14 @@ const ROW_PADDING = 10;
 const TAG_LINE_HEIGHT = 28;
 const TEXT_INSET = 50;
 
-export interface ListItemHandlers {
-  onToggle: (itemId: string, event: GestureResponderEvent) => void;
-  onEdit: (itemId: string) => void;
-  onDelete: (itemId: string) => void;
-}
-
 /** Only primitives and stable references, so that `memo` skips every row that an edit leaves unchanged. */
-interface ListItemRowProps extends Match, ListItemHandlers {
+interface ListItemRowProps extends ItemDetails, ItemHandlers {
   id: string;
   text: string;
   quantity: string | null;
   isTicked: boolean;
   isUnsent: boolean;
-  note?: string;
-  tickedByName?: string;
+  onOpenOffer: (offerId: string) => void;
 }
 
 export const ListItemRow = memo(function ListItemRow({
@@ -49,6 +43,7 @@ export const ListItemRow = memo(function ListItemRow({
   onToggle,
   onEdit,
   onDelete,
+  onOpenOffer,
 }: ListItemRowProps) {
   const styles = useStyles();
   const hasTags = offer !== null || coupon !== null;
@@ -95,7 +90,7 @@ export const ListItemRow = memo(function ListItemRow({
           </Touchable>
           {hasTags && (
             <View style={styles.tags}>
-              <MatchTags offer={offer} coupon={coupon} />
+              <MatchTags offer={offer} coupon={coupon} onOpenOffer={onOpenOffer} />
             </View>
           )}
         </View>

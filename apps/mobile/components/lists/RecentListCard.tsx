@@ -28,7 +28,7 @@ export function RecentListCard() {
 }
 
 function ListSummaryCard({ list }: { list: ShoppingList }) {
-  const { savingCents } = useSavingsEstimate(list.items);
+  const { savingCents } = useSavingsEstimate(list.items.filter((item) => !item.ticked));
   const openCount = describeOpenCount(list.items);
   const subtitle =
     savingCents > 0

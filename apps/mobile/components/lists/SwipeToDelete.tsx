@@ -1,7 +1,13 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
@@ -36,12 +42,16 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     .onUpdate((event) => offset.set(Math.min(event.translationX, 0)))
     .onEnd((event, isCompleted) => {
       const projectedOffset = event.translationX + event.velocityX * PROJECTION_SECONDS;
-      const isDeletion = isCompleted && projectedOffset < -width * DELETE_WIDTH_RATIO;
-      offset.set(
-        withTiming(isDeletion ? -width : 0, TIMING, (isFinished) => {
-          if (isDeletion && isFinished) scheduleOnRN(onDelete);
-        }),
-      );
+      const slideBack = withTiming(0, TIMING);
+      if (!isCompleted || projectedOffset > -width * DELETE_WIDTH_RATIO) {
+        offset.set(slideBack);
+        return;
+      }
+      const slideOut = withTiming(-width, TIMING, (isFinished) => {
+        if (isFinished) scheduleOnRN(onDelete);
+      });
+      // A row that is still there afterwards, as after a quick Undo, returns into view.
+      offset.set(withSequence(slideOut, withDelay(durations.medium, slideBack)));
     });
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const actionStyle = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
