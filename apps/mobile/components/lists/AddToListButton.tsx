@@ -12,16 +12,18 @@ import { buildNewList, buildOfferItem, findOpenOfferItem } from '@/utils/listIte
 interface AddToListButtonProps {
   offer: Offer;
   variant: 'icon' | 'text' | 'filled';
+  onToggled?: () => void;
 }
 
 /** Adds `offer` to the most recent list, or takes it off again if it is already open there. */
-export function AddToListButton({ offer, variant }: AddToListButtonProps) {
+export function AddToListButton({ offer, variant, onToggled }: AddToListButtonProps) {
   const list = useRecentList() ?? buildNewList();
   const addItems = useAddItems();
   const deleteItems = useDeleteItems();
   const openItem = findOpenOfferItem(list.items, offer.id);
 
   function toggleOffer() {
+    onToggled?.();
     if (list.id && openItem) {
       deleteItems(list.id, [openItem], t('lists.offer.removed', { name: list.name }));
       return;
