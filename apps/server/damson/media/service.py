@@ -28,7 +28,7 @@ def init_media(app: Flask, media_directory: Path) -> None:
 def check_image(path: Path) -> str:
     """Return the URL path that `store_image` would return, or raise its error, without writing."""
     source, filename = _read_source(path)
-    if not _is_stored(filename):
+    if not is_image_stored(filename):
         convert_to_webp(source)
     return images.url(filename)
 
@@ -36,14 +36,14 @@ def check_image(path: Path) -> str:
 def store_image(path: Path) -> str:
     """Store the image at `path`, unless it is stored already, and return its URL path."""
     source, filename = _read_source(path)
-    if not _is_stored(filename):
+    if not is_image_stored(filename):
         upload = FileStorage(io.BytesIO(convert_to_webp(source)), filename=f"partial-{uuid4().hex}.webp")
         # Clients cache a name forever, so it must never refer to a partly written file.
         Path(images.path(images.save(upload))).replace(images.path(filename))
     return images.url(filename)
 
 
-def _is_stored(filename: str) -> bool:
+def is_image_stored(filename: str) -> bool:
     return Path(images.path(filename)).exists()
 
 
