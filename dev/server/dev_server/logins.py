@@ -9,6 +9,6 @@ class Login:
 
 
 TEST_LOGINS = (
-    Login("anna@example.com", "damson-anna", "Anna"),
-    Login("ben@example.com", "damson-ben", "Ben"),
+    Login("mara@example.com", "damson-mara", "Mara"),
+    Login("jonas@example.com", "damson-jonas", "Jonas"),
 )

@@ -15,6 +15,7 @@ from sqlalchemy import make_url
 from dev_server.application import create_development_app
 from dev_server.databases import create_database_if_missing, create_temporary_database, get_database_url
 from dev_server.jobs import start_jobs
+from dev_server.seed import seed_database
 
 
 def open_database(exit_stack: ExitStack, is_temporary: bool) -> str:
@@ -60,5 +61,7 @@ def run_server(host: str, port: int, should_seed: bool, is_temporary: bool) -> N
         app = create_development_app(open_database(exit_stack, is_temporary))
         with app.app_context():
             flask_migrate.upgrade()
+            if should_seed:
+                seed_database()
         start_jobs(app)
         serve_until_signal(app, host, port)

@@ -45,10 +45,10 @@ def split_references(text: str) -> list[str]:
 Text = Annotated[str, StringConstraints(max_length=300), AfterValidator(check_text)]
 TextList = Annotated[list[Text], BeforeValidator(split_list)]
 Reference = Annotated[
-    str, StringConstraints(max_length=64), AfterValidator(check_text), AfterValidator(check_reference)
+    str, StringConstraints(max_length=100), AfterValidator(check_text), AfterValidator(check_reference)
 ]
 ReferenceList = Annotated[list[Reference], BeforeValidator(split_references)]
 Date = Annotated[date, BeforeValidator(parse_date)]
-Amount = Annotated[Decimal, Field(gt=0, le=100_000, decimal_places=2)]
+Amount = Annotated[Decimal, Field(le=100_000, decimal_places=2)]
 Euros = Annotated[Amount, BeforeValidator(parse_euros)]
 Count = Annotated[int, Field(ge=1, le=1_000_000), BeforeValidator(parse_number)]

@@ -5,6 +5,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from typing import NamedTuple
 
 _UNIT_SIZE_PRECISION = Decimal("0.00001")
+_MAX_UNIT_SIZE = 100_000
 
 _PLAIN_NUMBER = re.compile(r"[0-9]{1,12}|[0-9]{0,12}[.,][0-9]{1,20}")
 _AMBIGUOUS_NUMBER = re.compile(r"[1-9][0-9]{0,2}[.,][0-9]{3}")
@@ -69,6 +70,8 @@ def parse_pack_size(text: str) -> PackSize:
     if match["amount"] is None and factor != 1:
         raise ValueError(f"{text!r} has a unit but no amount")
     total = int(match["count"] or 1) * parse_number(match["amount"] or "1") * factor
+    if total > _MAX_UNIT_SIZE:
+        raise ValueError(f"{text!r} is more than {_MAX_UNIT_SIZE} {unit}")
     unit_size = total.quantize(_UNIT_SIZE_PRECISION, ROUND_HALF_UP)
     if unit_size == 0:
         raise ValueError(f"{text!r} is less than {_UNIT_SIZE_PRECISION} {unit}")

@@ -102,7 +102,7 @@ class OfferRow(_DatedRow):
     product_ref: cells.Reference
     title: cells.Text
     category: cells.Text
-    regular_price: cells.Euros
+    regular_price: cells.Euros = Field(gt=0)
     offer_price: cells.Euros
     size: Annotated[PackSize, PlainValidator(parse_pack_size)]
     store_ids: _StoreIds = Field(default_factory=list, alias="stores")
@@ -127,7 +127,7 @@ class CouponRow(_DatedRow):
     external_ref: cells.Reference
     title: cells.Text
     type: Annotated[Literal["fixed", "percent"], BeforeValidator(str.lower)]
-    value: cells.Amount
+    value: cells.Amount = Field(gt=0)
     product_refs: cells.ReferenceList = Field(default_factory=list)
     min_spend: cells.Euros | None = None
     max_uses_per_user: cells.Count = 1
