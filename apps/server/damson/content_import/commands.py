@@ -63,7 +63,9 @@ def _print_summary(kind: str, summary: ImportSummary, *, is_dry_run: bool) -> No
 
 
 def _describe_change(change: ColumnChange) -> str:
-    old_value, new_value = ("empty" if value in (None, []) else value for value in (change.old_value, change.new_value))
+    old_value, new_value = (
+        "empty" if value in (None, []) else value for value in (change.old_value, change.new_value)
+    )
     return f"row {change.row_number}, column {change.column}: {old_value} -> {new_value}"
 
 

@@ -73,7 +73,9 @@ def _load_stored_records(
 
 
 def _select_changed_records(
-    rows: Mapping[RecordKey, ValidRow], stored_records: Mapping[RecordKey, list[Record]], summary: ImportSummary
+    rows: Mapping[RecordKey, ValidRow],
+    stored_records: Mapping[RecordKey, list[Record]],
+    summary: ImportSummary,
 ) -> list[Record]:
     """Return the new and changed records, each with its id, and count them in `summary`."""
     records: list[Record] = []
@@ -106,7 +108,7 @@ def _list_changes(row: ValidRow, stored_record: Record) -> list[ColumnChange]:
 
 
 def _upsert_records(table: Table, records: list[Record]) -> None:
-    """Write `records` in one statement. They travel as one JSON parameter, since a statement takes at most 65,535."""
+    """Write `records` in one statement, as one JSON value, since bind parameters are limited to 65,535."""
     names = list(records[0])
     source = (
         func.json_to_recordset(literal(to_json(records).decode(), Text).cast(JSON))

@@ -92,7 +92,9 @@ def write_promotion(model: type[Base], entry: PromotionEntry) -> None:
 
 def write_recipe(recipe: RecipeEntry) -> None:
     recipe_id = derive_id(Recipe, recipe.key)
-    write_row(Recipe, recipe.key, recipe.get_columns() | {"image_url": store_seed_image("recipes", recipe.key)})
+    write_row(
+        Recipe, recipe.key, recipe.get_columns() | {"image_url": store_seed_image("recipes", recipe.key)}
+    )
     if not db.session.scalar(select(Ingredient.id).filter_by(recipe_id=recipe_id).limit(1)):
         db.session.add_all(
             Ingredient(recipe_id=recipe_id, position=position, **ingredient.get_columns())

@@ -15,6 +15,9 @@ from damson.coupons.models import Coupon
 from damson.coupons.service import activate_coupon
 from damson.loyalty.models import Reward
 from damson.loyalty.rewards import redeem_reward
+from damson.notifications.creation import create_notification_batch
+from damson.notifications.models import Notification
+from damson.notifications.service import mark_read
 from damson.offers.models import Offer
 from damson.recipes.models import Recipe
 from damson.recipes.service import add_favourite
@@ -26,6 +29,9 @@ from dev_server.seed.content import seed_offers
 from dev_server.seed.files import Entry, derive_id, read_entries
 from dev_server.seed.lists import seed_lists
 from dev_server.stub_till import report_past_basket
+
+# Days on which a sample campaign starts or a sample coupon is about to expire.
+NOTIFICATION_DAYS_AGO = (101, 48, 20, 6, 2)
 
 
 class ProductEntry(Entry):
@@ -62,6 +68,18 @@ def seed_shoppers() -> None:
             new_names.append(login.first_name)
         user_ids[login.first_name] = user_id
     seed_lists(new_names, user_ids)
+    if new_names:
+        seed_notifications([user_ids[name] for name in new_names])
+
+
+def seed_notifications(user_ids: list[UUID]) -> None:
+    """Run the notification job on past days and today. Only today's notifications stay unread."""
+    for days_ago in NOTIFICATION_DAYS_AGO:
+        with use_fixed_time(build_past_time(days_ago)):
+            create_notification_batch(UUID(int=0))
+    for user_id in user_ids:
+        mark_read(user_id, db.session.scalars(select(Notification.id).filter_by(user_id=user_id)).all())
+    create_notification_batch(UUID(int=0))
 
 
 def create_shopper(login: Login, entry: ShopperEntry) -> UUID:
@@ -93,11 +111,15 @@ def create_shopper(login: Login, entry: ShopperEntry) -> UUID:
 def report_basket(user_id: UUID, basket: BasketEntry, store: Store) -> None:
     for key in basket.coupons:
         activate_coupon(user_id, derive_id(Coupon, key))
-    products = {product.product_ref: product for product in read_entries("shoppers", "products", ProductEntry)}
+    products = {
+        product.product_ref: product for product in read_entries("shoppers", "products", ProductEntry)
+    }
     lines = []
     for product_ref, quantity in basket.lines.items():
         product = products.get(product_ref) or get_offered_product(product_ref)
-        lines.append(BasketLine(product_ref, quantity, convert_to_cents(product.price * quantity), title=product.title))
+        lines.append(
+            BasketLine(product_ref, quantity, convert_to_cents(product.price * quantity), title=product.title)
+        )
     report_past_basket(user_id, store, get_now(), lines)
 
 
