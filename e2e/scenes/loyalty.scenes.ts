@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+
+import { defineScenes, DERIVED_STATES } from '../support/scenes';
+
+const openRedemption = (page: Page) =>
+  page
+    .getByRole('button', { name: /^Redeem /, disabled: false })
+    .first()
+    .click();
+
+defineScenes([
+  { name: 'loyalty', path: '/loyalty', states: DERIVED_STATES },
+  {
+    name: 'loyalty-redeem',
+    path: '/loyalty',
+    states: ['offline', 'long-text'],
+    interact: ({ page }) => openRedemption(page),
+  },
+  {
+    name: 'loyalty-redeem-failed',
+    path: '/loyalty',
+    async interact({ page }) {
+      await page.route('**/redeem', (route) => route.fulfill({ status: 503 }));
+      await openRedemption(page);
+      await page.getByRole('button', { name: /^Redeem for/ }).click();
+    },
+  },
+  { name: 'points-history', path: '/points', states: DERIVED_STATES },
+]);

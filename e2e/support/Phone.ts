@@ -1,0 +1,75 @@
+import type { BrowserContext, Page, Route, WebSocketRoute } from '@playwright/test';
+
+import type { TokenPair } from '@/services/api/types';
+
+import { APP_URL } from './settings';
+
+const APP_URL_PATTERN = `${APP_URL}/**`;
+
+/** The app is installed on a phone, so its own files load without a network. */
+async function serveFromNode(route: Route): Promise<void> {
+  await route.fulfill({ response: await route.fetch() });
+}
+
+/** One installation of the app: a browser context with its own storage and network. */
+export class Phone {
+  /** Console warnings, console errors and uncaught exceptions. */
+  readonly problems: string[] = [];
+  private readonly sockets = new Set<WebSocketRoute>();
+  private isAirplaneModeOn = false;
+
+  private constructor(
+    readonly page: Page,
+    private readonly apiUrl: string,
+  ) {}
+
+  static async create(context: BrowserContext, apiUrl: string): Promise<Phone> {
+    const phone = new Phone(await context.newPage(), apiUrl);
+    phone.recordProblems();
+    await context.addInitScript((url) => Object.assign(window, { apiUrlOverride: url }), apiUrl);
+    await context.routeWebSocket(/\/socket\.io\//, (socket) => phone.connectSocket(socket));
+    return phone;
+  }
+
+  /** Stores a session as a sign-in would. Call it before the first `page.goto`. */
+  async storeSession(tokens: TokenPair): Promise<void> {
+    const writeQueue = { version: 1, state: { ownerId: tokens.userId, writes: [], rejectedWrites: [] } };
+    const localStorage = [
+      { name: 'secure.damson.tokens', value: JSON.stringify(tokens) },
+      { name: 'writeQueue', value: JSON.stringify(writeQueue) },
+    ];
+    await this.page.context().setStorageState({ cookies: [], origins: [{ origin: APP_URL, localStorage }] });
+  }
+
+  async enableAirplaneMode(): Promise<void> {
+    this.isAirplaneModeOn = true;
+    await this.page.context().route(APP_URL_PATTERN, serveFromNode);
+    await this.page.context().setOffline(true);
+    // Chromium's offline emulation leaves open sockets connected.
+    await Promise.all([...this.sockets].map((socket) => socket.close()));
+    this.sockets.clear();
+  }
+
+  async disableAirplaneMode(): Promise<void> {
+    this.isAirplaneModeOn = false;
+    await this.page.context().setOffline(false);
+    await this.page.context().unroute(APP_URL_PATTERN, serveFromNode);
+  }
+
+  private async connectSocket(socket: WebSocketRoute): Promise<void> {
+    if (this.isAirplaneModeOn) return socket.close();
+    this.sockets.add(socket).add(socket.connectToServer());
+  }
+
+  private recordProblems(): void {
+    const apiHost = new URL(this.apiUrl).host;
+    this.page.on('pageerror', (error) => this.problems.push(error.stack ?? error.message));
+    this.page.on('console', (message) => {
+      if (!['warning', 'error'].includes(message.type())) return;
+      // Chromium itself logs each refused or failed API request, which the app handles.
+      const isNetworkLog =
+        message.args().length === 0 && (message.location().url + message.text()).includes(apiHost);
+      if (!isNetworkLog) this.problems.push(message.text());
+    });
+  }
+}
