@@ -44,7 +44,10 @@ def quote_basket(json_data: TillBasket) -> BasketResult:
 
     Errors: 404 `customer_not_found`.
     """
-    return service.quote_basket(get_till(), convert_basket(json_data), get_now())
+    result = service.quote_basket(get_till(), convert_basket(json_data), get_now())
+    # Nothing was written, but a rollback would make psycopg discard its prepared statements.
+    db.session.commit()
+    return result
 
 
 @blueprint.post("/till/report")

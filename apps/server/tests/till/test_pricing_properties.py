@@ -1,6 +1,6 @@
 from decimal import Decimal
 
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from tests.till.pricing_builders import (
@@ -12,8 +12,6 @@ from tests.till.pricing_builders import (
     get_reasons,
     price_lines,
 )
-
-seeded = settings(derandomize=True, deadline=None, max_examples=150, database=None)
 
 product_refs = st.sampled_from("ABC")
 quantities = st.integers(0, 4) | st.decimals(0, 3, places=3)
@@ -43,7 +41,6 @@ def draw_promotions(draw):
     return {"offers": offers, "coupons": coupons, "vouchers": vouchers}
 
 
-@seeded
 @given(baskets, draw_promotions())
 def test_eligible_lines_stay_between_zero_and_their_amount(lines, promotions):
     priced = price_lines(lines, **promotions)
@@ -52,14 +49,12 @@ def test_eligible_lines_stay_between_zero_and_their_amount(lines, promotions):
         assert lower_bound <= payable_cents <= line.amount_cents
 
 
-@seeded
 @given(baskets, draw_promotions())
 def test_line_shares_sum_exactly_to_the_discounts(lines, promotions):
     priced = price_lines(lines, **promotions)
     assert sum(priced.line_payable_cents) == priced.total_cents - priced.saved_cents - priced.voucher_cents
 
 
-@seeded
 @given(baskets, draw_promotions(), st.data())
 def test_line_order_changes_no_discount(lines, promotions, data):
     priced = price_lines(lines, **promotions)
@@ -67,7 +62,6 @@ def test_line_order_changes_no_discount(lines, promotions, data):
     assert (shuffled.discounts, shuffled.points_earned) == (priced.discounts, priced.points_earned)
 
 
-@seeded
 @given(baskets, draw_promotions())
 def test_every_coupon_is_either_applied_or_explained(lines, promotions):
     priced = price_lines(lines, **promotions)
@@ -75,7 +69,6 @@ def test_every_coupon_is_either_applied_or_explained(lines, promotions):
         assert (coupon.id in get_amounts(priced)) != (coupon.id in get_reasons(priced))
 
 
-@seeded
 @given(baskets, draw_promotions())
 def test_reporting_the_quoted_ids_reproduces_the_quote(lines, promotions):
     quote = price_lines(lines, **promotions)
