@@ -1,11 +1,5 @@
-"""gunicorn reads this file from the working directory. Command-line options override it."""
+"""gunicorn reads this file from the working directory. The values ship in the package."""
 
-import os
+from damson.gunicorn_config import graceful_timeout, keepalive, worker_class, worker_connections, workers
 
-worker_class = "gevent"
-workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
-# An open WebSocket counts as one connection.
-worker_connections = 5000
-# Longer than the usual 60 s idle timeout of a proxy, so that the proxy is the side that closes.
-keepalive = 75
-graceful_timeout = 10
+__all__ = ["graceful_timeout", "keepalive", "worker_class", "worker_connections", "workers"]

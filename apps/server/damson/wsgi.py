@@ -1,5 +1,15 @@
 """Entry point of `gunicorn damson.wsgi:app` and `flask --app damson.wsgi`."""
 
+import logging
+import os
+
+from gevent import monkey
+
 from damson.production import create_production_app
 
 app = create_production_app()
+
+if os.environ.get("SERVER_SOFTWARE", "").startswith("gunicorn") and not monkey.is_module_patched("socket"):
+    logging.getLogger(__name__).error(
+        "WebSockets need gevent workers: use -c python:damson.gunicorn_config and no --preload"
+    )

@@ -29,15 +29,14 @@ def test_application_has_no_route_beyond_those_walked(app):
 
 
 @pytest.mark.parametrize(("method", "route"), ROUTES)
-def test_route_accepts_only_its_kind_of_credential(app, client, create_shopper, store, method, route):
-    key_output = app.test_cli_runner().invoke(args=["till", "create-key", store.code]).stdout
+def test_route_accepts_only_its_kind_of_credential(client, create_shopper, till, method, route):
     tokens = {
         "none": None,
         "garbage": "not-a-credential",
         "card": create_shopper().qr_payload,
         "access": create_shopper().access_token,
         "refresh": create_shopper().refresh_token,
-        "till": key_output.splitlines()[-1],
+        "till": till.key,
     }
     path = re.sub(r"<[^>]+>", str(uuid4()), route)
 

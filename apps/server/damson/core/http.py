@@ -8,6 +8,7 @@ import time
 import orjson
 from flask import Flask, Response, g, request
 from flask.json.provider import JSONProvider
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from damson.core.clock import get_now
 
@@ -33,6 +34,12 @@ def start_request() -> None:
     g.start_time = time.perf_counter()
 
 
+def read_body() -> None:
+    """Read the body before authentication, so that a slow upload holds no database connection."""
+    if request.method != "GET" and len(request.get_data()) > MAX_BODY_BYTES:
+        raise RequestEntityTooLarge
+
+
 def finish_request(response: Response) -> Response:
     response.headers.add("Server-Time", str(int(get_now().timestamp() * 1000)))
     response.headers.add("X-Request-Id", g.request_id)
@@ -51,6 +58,8 @@ def finish_request(response: Response) -> Response:
 
 def init_http(app: Flask) -> None:
     app.json = OrjsonProvider(app)
-    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+    # Werkzeug truncates a chunked body at this length without an error. The extra byte reveals that.
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES + 1
     app.before_request(start_request)
+    app.before_request(read_body)
     app.after_request(finish_request)

@@ -9,8 +9,9 @@ import orjson
 import psycopg
 from flask import g, has_app_context
 
-# A safety net for the messages of libraries: e-mail addresses, JWTs, card codes and URL credentials.
-SENSITIVE_PATTERN = re.compile(r"[^\s'\"<(/]+@[^\s'\">),]+|eyJ[\w.-]+|MKG1:\w+")
+# A safety net for the messages of libraries: e-mail addresses and URL credentials, JWTs, card codes,
+# and the client address and request line that gunicorn reports for invalid HTTP.
+SENSITIVE_PATTERN = re.compile(r"[^\s'\"<(/]+@[^\s'\">),]+|eyJ[\w.-]+|MKG1:\w+|\bip=.*")
 
 
 def describe_exception(error: BaseException) -> dict[str, object]:
@@ -51,6 +52,9 @@ def configure_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=level, handlers=[handler], force=True)
+    gunicorn_logger = logging.getLogger("gunicorn.error")
+    gunicorn_logger.handlers.clear()
+    gunicorn_logger.propagate = True
     # Flask-Limiter logs client addresses, and httpx logs the relay's URL, which can hold a credential.
     for logger_name in ("flask-limiter", "httpx"):
         logging.getLogger(logger_name).setLevel(logging.WARNING)

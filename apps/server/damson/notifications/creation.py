@@ -4,11 +4,13 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     CTE,
     ColumnElement,
     DateTime,
     Select,
     SQLColumnExpression,
+    Text,
     case,
     cast,
     func,
@@ -16,7 +18,7 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg, insert
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 
 from damson.accounts.models import User
 from damson.core.clock import get_now, get_retailer_date, get_today
@@ -99,7 +101,9 @@ def announce_expiring_coupons(is_recipient: ColumnElement[bool]) -> None:
     subjects = record_new_subjects(select_expiring_coupons(is_recipient))
     count = func.count()
     first_expiry = func.min(Coupon.valid_to)
-    titles = array_agg(aggregate_order_by(Coupon.title, Coupon.valid_to, Coupon.title))
+    titles = func.array_agg(
+        aggregate_order_by(Coupon.title, Coupon.valid_to, Coupon.title), type_=ARRAY(Text)
+    )
     named_titles = func.array_to_string(titles[1:MAX_NAMED_COUPONS], ", ")
     remainder = case((count > MAX_NAMED_COUPONS, func.format(" and %s more", count - MAX_NAMED_COUPONS)))
     pronoun = case((count == 1, "it"), else_="them")
@@ -109,7 +113,7 @@ def announce_expiring_coupons(is_recipient: ColumnElement[bool]) -> None:
             case((count == 1, "A coupon expires soon"), else_=func.format("%s coupons expire soon", count)),
             func.format("%s%s. Use %s by %s.", named_titles, remainder, pronoun, format_day(first_expiry)),
             case(
-                (count == 1, func.format("/coupons/%s", array_agg(Coupon.id)[1])),
+                (count == 1, func.format("/coupons/%s", func.array_agg(Coupon.id)[1])),
                 else_="/offers?segment=coupons",
             ),
             compute_end_of_day(first_expiry),

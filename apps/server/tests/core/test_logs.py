@@ -62,7 +62,16 @@ def test_database_error_is_logged_without_its_parameters(database, log_output):
     assert json.loads(log_output.getvalue())["exception"]["cause"]["sqlstate"] == "22P02"
 
 
-@pytest.mark.parametrize("secret", [EMAIL, "eyJhbGciOi.eyJzdWIi.c2ln", "MKG1:abc123", "user:password@cache"])
+@pytest.mark.parametrize(
+    "secret",
+    [
+        EMAIL,
+        "eyJhbGciOi.eyJzdWIi.c2ln",
+        "MKG1:abc123",
+        "user:password@cache",
+        "ip=203.0.113.9: GET /join/ABCD2345",
+    ],
+)
 def test_secret_in_a_library_message_is_redacted(log_output, secret):
     logging.getLogger("library").warning("refused %s", secret)
 

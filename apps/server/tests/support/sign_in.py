@@ -1,5 +1,6 @@
 import re
-from concurrent.futures import ThreadPoolExecutor
+
+from tests.support.concurrency import run_concurrently
 
 EMAIL = "anna@example.com"
 PASSWORD = "correct horse"
@@ -49,5 +50,4 @@ def get_wrong_code(code):
 
 
 def send_concurrently(send_request, request_count):
-    with ThreadPoolExecutor(request_count) as executor:
-        return list(executor.map(lambda _: send_request(), range(request_count)))
+    return run_concurrently(lambda _index: send_request(), range(request_count))
