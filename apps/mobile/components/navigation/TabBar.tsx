@@ -11,7 +11,7 @@ import { BORDER_WIDTH, radii, spacing } from '@/theme/layout';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 /** The tabs in display order; `name` is the route's. */
-export const TABS = [
+const TABS = [
   { name: 'index', icon: 'home' },
   { name: 'offers', icon: 'pricetag' },
   { name: 'lists', icon: 'list' },

@@ -40,7 +40,7 @@ export function OfferSheet({ offerId, onClose }: OfferSheetProps) {
       title={offer?.category ?? t('offers.title')}
       isOpen={offerId !== undefined}
       onClose={onClose}
-      footer={offer && <AddToListButton offer={offer} variant="filled" />}
+      footer={offer && <AddToListButton offer={offer} variant="filled" onToggled={onClose} />}
     >
       <ResourceView resource={offers} skeleton={<Skeleton height={PICTURE_HEIGHT} />}>
         {() =>

@@ -1,13 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { TabBar, TABS } from '@/components/navigation/TabBar';
+import { TabBar } from '@/components/navigation/TabBar';
 
 export default function TabsLayout() {
-  return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
-  );
+  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
 }
