@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getStringAsync } from 'expo-clipboard';
 import { Redirect } from 'expo-router';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,9 @@ import { StepHeader } from './StepHeader';
 import { StepIntro } from './StepIntro';
 
 export function CodeScreen() {
-  const { email, password, resendAt } = useSignInStore();
+  // A copy, because a successful sign-in resets the store while this screen is still fading out.
+  const [{ email, password, resendAt: firstResendAt }] = useState(() => useSignInStore.getState());
+  const resendAt = useSignInStore((state) => state.resendAt) ?? firstResendAt;
   const signIn = useCodeSignIn();
   const requestCode = useRequestCode();
   const { control, clearErrors, handleSubmit, reset, setError, setValue } = useForm({
@@ -61,7 +64,7 @@ export function CodeScreen() {
   }
 
   // A link can open this route although no code has been requested.
-  if (resendAt === null) return signIn.isIdle ? <Redirect href="/welcome" /> : null;
+  if (resendAt === null) return <Redirect href="/welcome" />;
 
   const message = t('auth.code.message', { email });
   return (

@@ -19,7 +19,7 @@ export function InboxScreen() {
       isScrollable={!hasItems}
     >
       <ResourceView resource={inbox} skeleton={<SkeletonRows />}>
-        {(page) => (hasItems ? <NotificationList inbox={inbox} page={page} /> : <EmptyInbox />)}
+        {() => (hasItems ? <NotificationList inbox={inbox} /> : <EmptyInbox />)}
       </ResourceView>
     </Screen>
   );

@@ -1,54 +1,45 @@
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useRefreshControl } from '@/components/ui/useRefreshControl';
-import { useMarkNotificationsRead } from '@/hooks/notifications/useMarkNotificationsRead';
+import { useMarkAllRead } from '@/hooks/notifications/useMarkRead';
 import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
 import type { PagedResource } from '@/hooks/resource';
-import { showErrorToast } from '@/hooks/showErrorToast';
 import { t } from '@/i18n';
 import type { NotificationPage } from '@/services/api/types';
-import { GUTTER, spacing } from '@/theme/layout';
+import { spacing } from '@/theme/layout';
 
 import { NotificationCard } from './NotificationCard';
 
-interface NotificationListProps {
-  inbox: PagedResource<NotificationPage>;
-  page: NotificationPage;
-}
-
-export function NotificationList({ inbox, page }: NotificationListProps) {
+export function NotificationList({ inbox }: { inbox: PagedResource<NotificationPage> }) {
   const openNotification = useOpenNotification();
-  const markRead = useMarkNotificationsRead();
-  const refreshControl = useRefreshControl(inbox.refetch);
-  const unreadIds = page.items.filter((item) => !item.isRead).map((item) => item.id);
-  const markAllAction = {
+  const markAllRead = useMarkAllRead();
+  const unreadCount = inbox.data?.unreadCount ?? 0;
+  const action = {
     label: t('notifications.markAllRead'),
-    onPress: () => markRead.mutate(unreadIds, { onError: showErrorToast }),
+    isPending: markAllRead.isPending,
+    onPress: () => markAllRead.mutate(),
   };
 
   return (
-    <FlashList
-      data={page.items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <NotificationCard notification={item} onPress={openNotification} />}
-      ListHeaderComponent={
-        <SectionHeader
-          title={t('notifications.unreadCount', { count: page.unreadCount })}
-          isSubtle
-          action={unreadIds.length > 0 ? markAllAction : undefined}
-        />
+    <PagedList
+      resource={inbox}
+      renderItem={(notification) => (
+        <NotificationCard notification={notification} onPress={openNotification} />
+      )}
+      header={
+        <View style={styles.header}>
+          <SectionHeader
+            title={t('notifications.unreadCount', { count: unreadCount })}
+            isSubtle
+            action={unreadCount > 0 ? action : undefined}
+          />
+        </View>
       }
-      ListHeaderComponentStyle={styles.header}
-      onEndReached={inbox.fetchNextPage}
-      refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: spacing.xl },
-  header: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });
