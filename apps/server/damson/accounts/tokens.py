@@ -1,6 +1,9 @@
 """The JWTs that refer to a session."""
 
+import math
+import time
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -26,6 +29,7 @@ class TokenClaims:
     token_type: Literal["access", "refresh"]
     session_id: UUID
     generation: int
+    expiry_epoch_seconds: float
 
 
 def init_tokens(app: Flask, settings: Settings) -> None:
@@ -49,12 +53,20 @@ def issue_tokens(session: Session) -> SessionTokens:
     )
 
 
+@lru_cache(maxsize=4096)
+def verify_token(token: str) -> TokenClaims:
+    """Cached, because a phone repeats one token and decoding it is about a fifth of a small request."""
+    claims = decode_token(token)
+    return TokenClaims(claims["type"], UUID(claims["sid"]), claims["gen"], claims.get("exp", math.inf))
+
+
 def read_claims(token: str) -> TokenClaims | None:
     """Return None if `token` is malformed, forged or expired."""
     if not token.isascii():
         return None
     try:
-        claims = decode_token(token)
+        claims = verify_token(token)
     except (PyJWTError, JWTExtendedException):
         return None
-    return TokenClaims(claims["type"], UUID(claims["sid"]), claims["gen"])
+    # A token can expire while it is in the cache.
+    return claims if time.time() < claims.expiry_epoch_seconds else None

@@ -18,6 +18,15 @@ def test_access_token_lasts_fifteen_minutes(api):
     assert claims["exp"] - claims["iat"] == 15 * 60
 
 
+def test_access_token_is_refused_once_it_expires_after_use(shopper, monkeypatch):
+    assert shopper.client.get("/me").status_code == 200
+    expiry_time = read_claims(shopper.access_token)["exp"]
+
+    monkeypatch.setattr("time.time", lambda: expiry_time)
+
+    assert shopper.client.get("/me").status_code == 401
+
+
 def test_expired_access_token_is_refused(app, shopper):
     claims = read_claims(shopper.access_token)
     with app.app_context():
