@@ -26,6 +26,8 @@ export default defineConfig<SceneOptions>({
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // A page that Playwright serves in airplane mode counts as public, and needs this to reach a loopback API.
+    permissions: ['local-network-access'],
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
