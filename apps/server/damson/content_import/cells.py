@@ -8,26 +8,30 @@ from typing import Annotated
 from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 
 from damson.content_import.dates import parse_date
-from damson.content_import.numbers import parse_euros, parse_number
+from damson.content_import.numbers import SCIENTIFIC_NOTATION, parse_euros, parse_number
 
-_SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?[eE]\+[0-9]+|[0-9][.,][0-9]+[eE][0-9]+")
 _FORMATTED_INTEGER = re.compile(r"[0-9]+[.,]00?|[0-9]{1,3}([.,][0-9]{3}){2,}")
+_CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 _SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|#+)")
 
 
 def check_text(text: str) -> str:
     if _SPREADSHEET_ERROR.fullmatch(text):
         raise ValueError(f"{text!r} is a spreadsheet's error value")
+    if _CONTROL_CHARACTER.search(text):
+        raise ValueError(f"{text!r} contains a control character")
     return text
 
 
 def check_reference(text: str) -> str:
     """Reject an identifier that a spreadsheet has rewritten as a number, since it would match nothing."""
     advice = "format the column as text and enter the value again"
-    if _SCIENTIFIC_NOTATION.fullmatch(text):
+    if SCIENTIFIC_NOTATION.fullmatch(text):
         raise ValueError(f"{text!r} is in scientific notation, which has lost digits; {advice}")
     if _FORMATTED_INTEGER.fullmatch(text):
         raise ValueError(f"{text!r} is formatted as a number; {advice}")
+    if not text.isprintable():
+        raise ValueError(f"{text!r} contains an invisible character")
     return text
 
 
@@ -39,7 +43,11 @@ def split_list(text: str) -> list[str]:
 
 def split_references(text: str) -> list[str]:
     # Checked whole first, because "4,00638E+12" would otherwise be split at its decimal comma.
-    return split_list(check_reference(text))
+    try:
+        check_reference(text)
+    except ValueError as error:
+        raise ValueError(f"{error}, with semicolons between several references") from error
+    return split_list(text)
 
 
 Text = Annotated[str, StringConstraints(max_length=300), AfterValidator(check_text)]

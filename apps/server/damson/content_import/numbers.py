@@ -2,11 +2,13 @@
 
 import re
 from decimal import ROUND_HALF_UP, Decimal
+from functools import lru_cache
 from typing import NamedTuple
 
 _UNIT_SIZE_PRECISION = Decimal("0.00001")
 _MAX_UNIT_SIZE = 100_000
 
+SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?[eE][+-][0-9]+|[0-9][.,][0-9]+[eE][0-9]+")
 _PLAIN_NUMBER = re.compile(r"[0-9]{1,12}|[0-9]{0,12}[.,][0-9]{1,20}")
 _AMBIGUOUS_NUMBER = re.compile(r"[1-9][0-9]{0,2}[.,][0-9]{3}")
 _GROUPED_NUMBER = re.compile(
@@ -52,6 +54,8 @@ def parse_number(text: str) -> Decimal:
         return Decimal(text.replace(",", "."))
     if match := _GROUPED_NUMBER.fullmatch(text):
         return Decimal(text.replace(match["separator"], "").replace(",", "."))
+    if SCIENTIFIC_NOTATION.fullmatch(text):
+        raise ValueError(f"{text!r} is in scientific notation, which may be rounded; change the cell's format")
     raise ValueError(f"{text!r} is not a non-negative number such as 2.99 or 2,99")
 
 
@@ -61,6 +65,7 @@ def parse_euros(text: str) -> Decimal:
     return parse_number(match["number"] if match and match["number"] else text)
 
 
+@lru_cache(maxsize=4096)
 def parse_pack_size(text: str) -> PackSize:
     """Parse a size such as `250 Gram`, `1,5 l`, `6 x 330 ml`, `4 pieces` or `per kg`."""
     match = _PACK_SIZE.fullmatch(text.lower())

@@ -70,7 +70,7 @@ class ContentRow(BaseModel):
         return present.union(cls.key_columns)
 
     def build_record(self, field_names: set[str]) -> Record:
-        return {name: value for name, value in self if name in field_names}
+        return {name: value for name, value in vars(self).items() if name in field_names}
 
 
 class StoreRow(ContentRow):

@@ -21,10 +21,11 @@ def grant_content_access(role_name: str) -> None:
         raise StaffRoleError(f"role {role_name!r} does not exist; create it with CREATE ROLE first")
     readable_tables = db.session.scalars(
         text(
-            "SELECT tablename FROM pg_tables WHERE schemaname = current_schema()"
-            " AND tablename <> ALL(:content_tables)"
-            " AND has_any_column_privilege(CAST(:role_name AS name), quote_ident(tablename), 'SELECT')"
-            " ORDER BY tablename"
+            "SELECT relname FROM pg_class"
+            " WHERE relkind = 'r' AND relnamespace = to_regnamespace(quote_ident(current_schema()))"
+            " AND relname <> ALL(:content_tables)"
+            " AND has_any_column_privilege(CAST(:role_name AS name), oid, 'SELECT')"
+            " ORDER BY relname"
         ),
         parameters,
     ).all()

@@ -82,6 +82,7 @@ def test_changes_nothing_on_a_second_run(import_coupon):
         ({"type": "percent", "value": "120"}, "not a percentage from 1 to 100"),
         ({"type": "percent", "value": "0.2"}, "not a percentage from 1 to 100"),
         ({"product_refs": "4,00638E+12"}, "scientific notation"),
+        ({"product_refs": "100,200,300"}, "with semicolons between"),
         ({"max_uses_per_user": "1.5"}, "column max_uses_per_user"),
     ],
 )

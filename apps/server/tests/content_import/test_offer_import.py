@@ -174,6 +174,9 @@ def test_one_invalid_row_prevents_every_write(import_offers, load_offers, photo,
         ("title", "a" * 301, "at most 300 characters"),
         ("product_ref", "4,00638E+12", "scientific notation"),
         ("product_ref", "4001.00", "formatted as a number"),
+        ("title", "\x1b[32mCola", "control character"),
+        ("product_ref", "4001\u200b", "invisible character"),
+        ("regular_price", "1.30E+03", "scientific notation"),
         ("offer_price", "5.49", "above regular_price 4.99"),
         ("offer_price", "0.995", "2 decimal places"),
         ("size", "999999999 kg", "more than"),
@@ -191,6 +194,12 @@ def test_names_the_row_column_and_cause(import_offers, column, value, expected_m
 
     assert problem.startswith(f"row 2, column {column}: ")
     assert expected_message in problem
+
+
+def test_reports_a_total_row_as_one_problem(run_import):
+    _, problem = run_import("offers", [*build_lines({}), "Total;;;4.99;3.96"]).output.splitlines()
+
+    assert problem.endswith("delete the row if it is a total or a note")
 
 
 def test_lists_the_first_fifty_problems_and_counts_the_rest(import_offers):
