@@ -55,7 +55,9 @@ def parse_number(text: str) -> Decimal:
     if match := _GROUPED_NUMBER.fullmatch(text):
         return Decimal(text.replace(match["separator"], "").replace(",", "."))
     if SCIENTIFIC_NOTATION.fullmatch(text):
-        raise ValueError(f"{text!r} is in scientific notation, which may be rounded; change the cell's format")
+        raise ValueError(
+            f"{text!r} is in scientific notation, which may be rounded; change the cell's format"
+        )
     raise ValueError(f"{text!r} is not a non-negative number such as 2.99 or 2,99")
 
 

@@ -38,7 +38,9 @@ def validate_rows(row_type: type[ContentRow], sheet: Sheet, context: RowContext)
             continue
         first_row = rows.setdefault(build_key(row_type, record), ValidRow(row_number, record))
         if first_row.record != record:
-            key_columns = ", ".join(row_type.model_fields[name].alias or name for name in row_type.key_columns)
+            key_columns = ", ".join(
+                row_type.model_fields[name].alias or name for name in row_type.key_columns
+            )
             message = f"has the same {key_columns} as row {first_row.row_number}, but other values"
             problems.append(FileProblem(message, row_number))
     if problems:
@@ -48,10 +50,14 @@ def validate_rows(row_type: type[ContentRow], sheet: Sheet, context: RowContext)
     return rows
 
 
-def _describe_errors(errors: list[ErrorDetails], row_number: int, cells: Mapping[str, str]) -> list[FileProblem]:
+def _describe_errors(
+    errors: list[ErrorDetails], row_number: int, cells: Mapping[str, str]
+) -> list[FileProblem]:
     empty_columns = [str(details["loc"][0]) for details in errors if details["type"] == "missing"]
     if len(empty_columns) > 1:
-        message = f"has no {', '.join(empty_columns)}; fill them in, or delete the row if it is a total or a note"
+        message = (
+            f"has no {', '.join(empty_columns)}; fill them in, or delete the row if it is a total or a note"
+        )
         return [FileProblem(message, row_number)]
     return [_describe_error(details, row_number, cells) for details in errors]
 

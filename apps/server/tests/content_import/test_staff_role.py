@@ -131,7 +131,9 @@ def test_migrating_and_granting_need_no_superuser():
         create_login(database_url) as (staff_name, staff_url),
     ):
         with psycopg.connect(database_url) as connection:
-            connection.execute(sql.SQL("GRANT CREATE ON SCHEMA public TO {}").format(sql.Identifier(owner_name)))
+            connection.execute(
+                sql.SQL("GRANT CREATE ON SCHEMA public TO {}").format(sql.Identifier(owner_name))
+            )
         factory = f"dev_server.application:create_development_app({owner_url!r})"
 
         for arguments in (["db", "upgrade"], ["content", "grant", staff_name]):
