@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -23,14 +23,7 @@ import { Perforation } from './Perforation';
 const STUB_WIDTH = 84;
 const ACTIVATE_BUTTON_WIDTH = 84;
 
-interface CouponCardProps {
-  coupon: CouponView;
-  /** Leaves out the conditions, except a minimum spend. */
-  isCompact?: boolean;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function CouponCard({ coupon, isCompact = false, style }: CouponCardProps) {
+export function CouponCard({ coupon }: { coupon: CouponView }) {
   const styles = useStyles();
   const router = useRouter();
   const { isLargeText } = useTheme();
@@ -43,7 +36,7 @@ export function CouponCard({ coupon, isCompact = false, style }: CouponCardProps
   const textColor = isUsable ? 'text' : 'muted';
 
   return (
-    <View style={[styles.ticket, style]}>
+    <View style={styles.ticket}>
       <Card isPadded={false} style={styles.card}>
         <Touchable onPress={() => router.push(`/coupons/${coupon.id}`)} style={styles.link}>
           <RemoteImage
@@ -58,7 +51,7 @@ export function CouponCard({ coupon, isCompact = false, style }: CouponCardProps
             <Text weight="medium" color={textColor} numberOfLines={isLargeText ? 3 : 2}>
               {coupon.title}
             </Text>
-            {isUsable && (!isCompact || Boolean(coupon.minSpendCents)) && (
+            {isUsable && (
               <Text variant="footnote" color="muted">
                 {formatCouponConditions(coupon)}
               </Text>
@@ -96,7 +89,7 @@ export function CouponCard({ coupon, isCompact = false, style }: CouponCardProps
 }
 
 const useStyles = createStyles(({ fontScale, isLargeText }) => ({
-  ticket: { overflow: 'hidden' },
+  ticket: { flexGrow: 1, overflow: 'hidden' },
   card: { flexGrow: 1 },
   link: { flexGrow: 1, flexDirection: isLargeText ? 'column' : 'row' },
   image: isLargeText

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { useProfile } from '@/hooks/account/useProfile';
 import { usePreferredStore } from '@/hooks/account/useStores';
 import { useNotifications } from '@/hooks/notifications/useNotifications';
@@ -15,10 +15,27 @@ import { radii, spacing, TOUCH_TARGET } from '@/theme/layout';
 export function HomeHeader() {
   const styles = useStyles();
   const router = useRouter();
+  const { isLargeText } = useTheme();
   const firstName = useProfile().data?.firstName;
   const store = usePreferredStore();
   const unreadCount = useNotifications().data?.unreadCount ?? 0;
   const [initial] = firstName ?? '';
+
+  const greeting = (
+    <View style={styles.titles}>
+      <Text role="heading" variant="heading" numberOfLines={2}>
+        {firstName ? t('home.namedGreeting', { name: firstName }) : t('home.greeting')}
+      </Text>
+      {store && (
+        <View style={styles.store}>
+          <Icon name="location-outline" size={14} color="muted" />
+          <Text variant="footnote" color="muted" numberOfLines={1} style={styles.storeName}>
+            {store.name}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
 
   return (
     <View style={styles.header}>
@@ -35,19 +52,7 @@ export function HomeHeader() {
           <Icon name="person-outline" color="primary" />
         )}
       </Touchable>
-      <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
-          {firstName ? t('home.namedGreeting', { name: firstName }) : t('home.greeting')}
-        </Text>
-        {store && (
-          <View style={styles.store}>
-            <Icon name="location-outline" size={14} color="muted" />
-            <Text variant="footnote" color="muted" numberOfLines={1} style={styles.storeName}>
-              {store.name}
-            </Text>
-          </View>
-        )}
-      </View>
+      {!isLargeText && greeting}
       <View>
         <IconButton
           icon="notifications-outline"
@@ -56,12 +61,20 @@ export function HomeHeader() {
         />
         {unreadCount > 0 && <View style={styles.unreadMark} />}
       </View>
+      {isLargeText && greeting}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
+const useStyles = createStyles(({ colors, isLargeText }) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+  },
   avatar: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
@@ -70,7 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.primaryTint,
   },
-  titles: { flex: 1 },
+  titles: isLargeText ? { width: '100%' } : { flex: 1 },
   store: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   storeName: { flexShrink: 1 },
   unreadMark: {

@@ -6,7 +6,7 @@ export function HomeSkeleton() {
     <>
       <Skeleton height={174} radius={radii.xl} />
       <Skeleton height={22} width="45%" />
-      <Skeleton height={114} />
+      <Skeleton height={132} />
       <Skeleton height={22} width="35%" />
       <Skeleton height={110} />
       <Skeleton height={66} />

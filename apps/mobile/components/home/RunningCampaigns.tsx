@@ -5,6 +5,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { t } from '@/i18n';
 import type { Campaign } from '@/services/api/types';
 
+import { Carousel } from './Carousel';
+
 export function RunningCampaigns({ campaigns }: { campaigns: Campaign[] }) {
   const router = useRouter();
   if (campaigns.length === 0) return null;
@@ -16,9 +18,11 @@ export function RunningCampaigns({ campaigns }: { campaigns: Campaign[] }) {
         title={t('home.campaigns')}
         action={{ label: t('home.loyalty'), onPress: openLoyalty }}
       />
-      {campaigns.map((campaign) => (
-        <CampaignCard key={campaign.id} campaign={campaign} onPress={openLoyalty} />
-      ))}
+      <Carousel cardWidth={334}>
+        {campaigns.map((campaign) => (
+          <CampaignCard key={campaign.id} campaign={campaign} onPress={openLoyalty} />
+        ))}
+      </Carousel>
     </>
   );
 }

@@ -42,7 +42,7 @@ export function OfferFilters({
         <Button
           label={selection.isActive ? t('common.cancel') : t('offers.compare.title')}
           icon={selection.isActive ? 'close' : 'git-compare-outline'}
-          variant={selection.isActive ? 'tinted' : 'outlined'}
+          variant="outlined"
           isCompact
           onPress={selection.toggleActive}
         />

@@ -19,12 +19,12 @@ import { isCouponUsable } from '@/utils/couponOrder';
 import { formatCouponConditions, formatCouponValue } from '@/utils/couponText';
 import { formatDateRange } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
-import { formatPackSize, formatUnitPrice } from '@/utils/offerText';
+import { formatPackSummary } from '@/utils/offerText';
 
 import { OfferPicture } from './OfferPicture';
 import { OfferPrice } from './OfferPrice';
 
-const PICTURE_HEIGHT = 168;
+const PICTURE_HEIGHT = 184;
 
 interface OfferSheetProps {
   /** The sheet is closed while this is undefined. */
@@ -37,7 +37,8 @@ export function OfferSheet({ offerId, onClose }: OfferSheetProps) {
   const offer = offers.data?.find(({ id }) => id === offerId);
   return (
     <Sheet
-      title={offer?.category ?? t('offers.title')}
+      title={offer?.title ?? t('offers.title')}
+      isTitleHidden
       isOpen={offerId !== undefined}
       onClose={onClose}
       footer={offer && <AddToListButton offer={offer} variant="filled" onToggled={onClose} />}
@@ -69,9 +70,10 @@ function OfferDetail({ offer, onClose }: { offer: Offer; onClose(): void }) {
     <>
       <OfferPicture offer={offer} height={PICTURE_HEIGHT} />
       <View>
-        <Text role="heading" variant="subheading">
+        <Text role="heading" variant="heading">
           {offer.title}
         </Text>
+        <Text color="muted">{formatPackSummary(offer)}</Text>
         <View style={styles.priceRow}>
           <OfferPrice offer={offer} isLarge />
           {offer.savingCents > 0 && (
@@ -79,27 +81,27 @@ function OfferDetail({ offer, onClose }: { offer: Offer; onClose(): void }) {
           )}
         </View>
         <Text variant="footnote" color="muted">
-          {t('offers.howItWorks')}
+          {t('offers.howItWorks', { period: formatDateRange(offer.validFrom, offer.validTo) })}
         </Text>
       </View>
-      <RowGroup>
-        {coupons.map((coupon) => (
-          <Row
-            key={coupon.id}
-            icon="ticket-outline"
-            title={t('offers.extraCoupon', { value: formatCouponValue(coupon) })}
-            subtitle={
-              coupon.state === 'activated' ? t('coupons.states.activated') : formatCouponConditions(coupon)
-            }
-            onPress={() => {
-              onClose();
-              router.push(`/coupons/${coupon.id}`);
-            }}
-          />
-        ))}
-        <Row title={formatPackSize(offer)} value={formatUnitPrice(offer)} />
-        <Row title={t('offers.facts.valid')} value={formatDateRange(offer.validFrom, offer.validTo)} />
-      </RowGroup>
+      {coupons.length > 0 && (
+        <RowGroup>
+          {coupons.map((coupon) => (
+            <Row
+              key={coupon.id}
+              icon="ticket-outline"
+              title={t('offers.extraCoupon', { value: formatCouponValue(coupon) })}
+              subtitle={
+                coupon.state === 'activated' ? t('coupons.states.activated') : formatCouponConditions(coupon)
+              }
+              onPress={() => {
+                onClose();
+                router.push(`/coupons/${coupon.id}`);
+              }}
+            />
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 }

@@ -75,6 +75,7 @@ export function Button({
             styles.surface,
             isCompact && styles.compactSurface,
             isCompact && variant === 'plain' && styles.link,
+            isCompact && variant === 'outlined' && styles.fieldHeight,
             background && { backgroundColor: colors[background] },
             border && { borderColor: colors[border], borderWidth: BORDER_WIDTH },
           ]}
@@ -118,6 +119,7 @@ const styles = StyleSheet.create({
   },
   compactSurface: { minHeight: 36, paddingHorizontal: 14, borderRadius: radii.md },
   link: { paddingHorizontal: 0 },
+  fieldHeight: { minHeight: TOUCH_TARGET },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },

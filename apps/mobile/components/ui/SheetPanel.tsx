@@ -69,7 +69,7 @@ export function SheetPanel({
       style={[styles.container, { paddingTop: insets.top + spacing.xl }, !isOpen && styles.closing]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdropTarget} />
       </Animated.View>
       <Animated.View
         accessibilityViewIsModal
@@ -98,9 +98,9 @@ export function SheetPanel({
         <IconButton
           icon="close"
           label={t('common.close')}
-          variant="plain"
+          variant={isTitleHidden ? 'outlined' : 'plain'}
           onPress={onClose}
-          style={styles.close}
+          style={isTitleHidden ? styles.floatingClose : styles.close}
         />
       </Animated.View>
     </KeyboardAvoidingView>
@@ -111,6 +111,7 @@ const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
+  backdropTarget: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     backgroundColor: colors.card,
@@ -127,6 +128,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   title: { paddingLeft: GUTTER, paddingRight: 56 },
   close: { position: 'absolute', top: 15, right: spacing.sm },
+  floatingClose: { position: 'absolute', top: 30, right: 22 },
   body: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingBottom: spacing.xs },
   footer: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingTop: spacing.md },

@@ -19,10 +19,10 @@ export const offers = {
     unitPrice: 'Unit price',
     price: 'Price',
     discount: 'Discount',
-    valid: 'Valid',
+
     validUntil: 'Valid until',
   },
-  howItWorks: 'Show your card at the till to get this price.',
+  howItWorks: 'Valid {{period}}. Show your card at the till.',
   extraCoupon: 'Extra {{value}} with a coupon',
   ended: { title: 'This offer isn’t available', message: 'It has ended, or your store doesn’t have it.' },
   empty: {
