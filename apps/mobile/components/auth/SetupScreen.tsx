@@ -42,5 +42,5 @@ export function SetupScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.xxl },
+  content: { gap: spacing.lg, paddingTop: spacing.xl },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Illustration, type IllustrationName } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/contexts/ThemeContext';
+import { useHasRoomForIllustration } from '@/hooks/auth/useHasRoomForIllustration';
 import { radii, spacing } from '@/theme/layout';
 
 interface StepIntroProps {
@@ -13,11 +14,14 @@ interface StepIntroProps {
 
 export function StepIntro({ illustration, title, message }: StepIntroProps) {
   const styles = useStyles();
+  const hasRoomForIllustration = useHasRoomForIllustration();
   return (
     <View style={styles.intro}>
-      <View style={styles.tile}>
-        <Illustration name={illustration} size={40} />
-      </View>
+      {hasRoomForIllustration && (
+        <View style={styles.tile}>
+          <Illustration name={illustration} size={40} />
+        </View>
+      )}
       <Text role="heading" variant="largeTitle">
         {title}
       </Text>
@@ -30,9 +34,9 @@ const useStyles = createStyles(({ colors }) => ({
   intro: { gap: spacing.xs, paddingBottom: spacing.sm },
   tile: {
     alignSelf: 'flex-start',
-    marginBottom: spacing.sm,
+    marginVertical: spacing.md,
     padding: spacing.md,
     borderRadius: radii.lg,
-    backgroundColor: colors.primaryTint,
+    backgroundColor: colors.brandGradientStart,
   },
 }));

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { useExpiredSession } from '@/hooks/auth/useExpiredSession';
+import { useHasRoomForIllustration } from '@/hooks/auth/useHasRoomForIllustration';
 import { useRequestCode } from '@/hooks/auth/useSignIn';
 import { t } from '@/i18n';
 import { describeError } from '@/services/api/errorMessages';
@@ -25,6 +26,7 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const router = useRouter();
   const expiredSession = useExpiredSession();
+  const hasRoomForIllustration = useHasRoomForIllustration();
   const requestCode = useRequestCode();
   const { control, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailFormSchema),
@@ -52,7 +54,8 @@ export function WelcomeScreen() {
       style={styles.screen}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
     >
-      <WelcomeHero />
+      {/* The way to the cached card has to be visible without scrolling. */}
+      {expiredSession && !hasRoomForIllustration ? <View style={{ height: insets.top }} /> : <WelcomeHero />}
       <View style={styles.form}>
         <View style={styles.intro}>
           <Text variant="subheading" color="primary">

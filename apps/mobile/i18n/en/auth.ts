@@ -16,7 +16,7 @@ export const auth = {
     showCard: 'At the till? Show my card',
   },
   code: {
-    title: 'Check your e-mail',
+    title: 'Check your inbox',
     message: 'Enter the code we sent to {{email}}. It works for 10 minutes.',
     passwordNote: 'We’ll then save the password you typed.',
     label: '6-digit code',
@@ -24,13 +24,13 @@ export const auth = {
     nothingToPaste: 'Copy the code from the e-mail first.',
     submit: 'Continue',
     resend: 'Send a new code',
-    resendCountdown: 'Nothing yet? Check your spam folder, or get a new code in {{time}}.',
+    resendCountdown: 'Nothing yet? Look in your spam folder.\nYou can get a new code in {{time}}.',
     resent: 'We’ve sent you a new code',
   },
   password: {
     title: 'Sign in with a password',
     label: 'Password',
-    hint: 'New here, or forgot it? Type the password you’d like to use.',
+    hint: 'New here, or forgot it? Type one you’d like to use.',
     submit: 'Sign in',
     rejectedTitle: 'That didn’t match an account',
     rejectedMessage:

@@ -3,7 +3,7 @@ export const notifications = {
   title: 'Notifications',
   consent: {
     title: 'Reminders',
-    subtitle: 'New campaigns and expiring coupons',
+    subtitle: 'Campaigns, expiring coupons',
     blockedTitle: 'Notifications are off',
     blockedHint: 'Enable in system settings',
   },

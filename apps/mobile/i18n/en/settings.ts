@@ -63,7 +63,7 @@ export const settings = {
     otherMembers: { one: '1 other person loses it too', other: '{{count}} other people lose it too' },
     confirmationWord: 'DELETE',
     confirmationLabel: 'Type {{word}} to confirm',
-    unconfirmed: 'First type {{word}} above',
+    unconfirmed: 'Type {{word}} first',
     submit: 'Delete my account',
     deleted: 'Your account has been deleted',
   },
