@@ -7,12 +7,17 @@ const { result } = concurrently(
     { name: 'api', command: 'poetry -C apps/server run python -m dev_server', env: { API_PORT } },
     {
       name: 'expo',
-      command: `expo start dev/mobile --port ${EXPO_PORT}`,
+      command: `expo start dev/mobile --port ${EXPO_PORT} {@}`,
       env: { EXPO_PUBLIC_API_PORT: API_PORT },
     },
   ],
   // Expo prints its QR code and reads its shortcuts only when it is attached to the terminal.
-  { raw: true, killOthersOn: ['failure', 'success'], successCondition: 'first' },
+  {
+    raw: true,
+    additionalArguments: process.argv.slice(2),
+    killOthersOn: ['failure', 'success'],
+    successCondition: 'first',
+  },
 );
 
 // The command that failed has already printed its reason.

@@ -1,4 +1,4 @@
-import type { BrowserContext, Page, Route, WebSocketRoute } from '@playwright/test';
+import type { BrowserContext, Page, Route } from '@playwright/test';
 
 import type { TokenPair } from '@/services/api/types';
 
@@ -15,8 +15,6 @@ async function serveFromNode(route: Route): Promise<void> {
 export class Phone {
   /** Console warnings, console errors and uncaught exceptions. */
   readonly problems: string[] = [];
-  private readonly sockets = new Set<WebSocketRoute>();
-  private isAirplaneModeOn = false;
 
   private constructor(
     readonly page: Page,
@@ -27,7 +25,6 @@ export class Phone {
     const phone = new Phone(await context.newPage(), apiUrl);
     phone.recordProblems();
     await context.addInitScript((url) => Object.assign(window, { apiUrlOverride: url }), apiUrl);
-    await context.routeWebSocket(/\/socket\.io\//, (socket) => phone.connectSocket(socket));
     return phone;
   }
 
@@ -41,24 +38,15 @@ export class Phone {
     await this.page.context().setStorageState({ cookies: [], origins: [{ origin: APP_URL, localStorage }] });
   }
 
+  /** Chromium stops requests and socket traffic, and Socket.IO disconnects on the `offline` event. */
   async enableAirplaneMode(): Promise<void> {
-    this.isAirplaneModeOn = true;
     await this.page.context().route(APP_URL_PATTERN, serveFromNode);
     await this.page.context().setOffline(true);
-    // Chromium's offline emulation leaves open sockets connected.
-    await Promise.all([...this.sockets].map((socket) => socket.close()));
-    this.sockets.clear();
   }
 
   async disableAirplaneMode(): Promise<void> {
-    this.isAirplaneModeOn = false;
     await this.page.context().setOffline(false);
     await this.page.context().unroute(APP_URL_PATTERN, serveFromNode);
-  }
-
-  private async connectSocket(socket: WebSocketRoute): Promise<void> {
-    if (this.isAirplaneModeOn) return socket.close();
-    this.sockets.add(socket).add(socket.connectToServer());
   }
 
   private recordProblems(): void {

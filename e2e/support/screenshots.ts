@@ -13,13 +13,13 @@ const SHEET_GREY = 128;
 
 /** The `tall` variants show what the others have to scroll to. */
 const VARIANTS = {
-  light: { ...LARGE_PHONE, colorScheme: 'light', textScale: 1 },
-  dark: { ...LARGE_PHONE, colorScheme: 'dark', textScale: 1 },
-  'small-light': { ...SMALL_PHONE, colorScheme: 'light', textScale: 1 },
-  'small-dark': { ...SMALL_PHONE, colorScheme: 'dark', textScale: 1 },
-  'large-text': { ...SMALL_PHONE, colorScheme: 'light', textScale: 2 },
-  tall: { ...LARGE_PHONE, height: 1600, colorScheme: 'light', textScale: 1 },
-  'tall-large-text': { ...SMALL_PHONE, height: 1600, colorScheme: 'light', textScale: 2 },
+  light: { ...LARGE_PHONE, appearance: 'light', textScale: 1 },
+  dark: { ...LARGE_PHONE, appearance: 'dark', textScale: 1 },
+  'small-light': { ...SMALL_PHONE, appearance: 'light', textScale: 1 },
+  'small-dark': { ...SMALL_PHONE, appearance: 'dark', textScale: 1 },
+  'large-text': { ...SMALL_PHONE, appearance: 'light', textScale: 2 },
+  tall: { ...LARGE_PHONE, height: 1600, appearance: 'light', textScale: 1 },
+  'tall-large-text': { ...SMALL_PHONE, height: 1600, appearance: 'light', textScale: 2 },
 } as const;
 
 type VariantName = keyof typeof VARIANTS;
@@ -69,11 +69,13 @@ export async function captureVariants(page: Page, name: string): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   const images: PNG[] = [];
   for (const variantName of getVariantNames()) {
-    const { width, height, insets, colorScheme, textScale } = VARIANTS[variantName];
+    const { width, height, insets, appearance, textScale } = VARIANTS[variantName];
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate((scale) => window.preferencesStore.setState({ textScale: scale }), textScale);
+    await page.evaluate((preferences) => window.preferencesStore.setState(preferences), {
+      appearance,
+      textScale,
+    });
     await waitUntilStable(page);
     images.push(
       PNG.sync.read(await page.screenshot({ path: path.join(directory, variantName, `${name}.png`) })),

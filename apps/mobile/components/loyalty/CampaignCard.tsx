@@ -47,7 +47,7 @@ export function CampaignCard({ campaign, onPress }: CampaignCardProps) {
   const Progress = type === 'stamps' && goal !== null && goal <= MAX_STAMP_COUNT ? StampRow : ProgressBar;
 
   const card = (
-    <Card style={styles.card}>
+    <Card style={[styles.card, onPress && styles.fill]}>
       <View style={styles.header}>
         <RemoteImage url={imageUrl} placeholderIcon="ribbon-outline" style={styles.image} />
         <View style={styles.titles}>
@@ -69,7 +69,7 @@ export function CampaignCard({ campaign, onPress }: CampaignCardProps) {
           </View>
         )}
       </View>
-      {goal !== null && <Progress count={count} goal={goal} />}
+      {goal !== null && !isCompleted && <Progress count={count} goal={goal} />}
       {!onPress && !isCompleted && (
         <Text variant="caption" color="muted">
           {describeConditions(campaign)}
@@ -77,11 +77,19 @@ export function CampaignCard({ campaign, onPress }: CampaignCardProps) {
       )}
     </Card>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{card}</Touchable> : card;
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.fill}>
+      {card}
+    </Touchable>
+  ) : (
+    card
+  );
 }
 
 const useStyles = createStyles(({ isLargeText }) => ({
-  card: { gap: spacing.md, padding: 14 },
+  card: { gap: spacing.md, padding: 14, justifyContent: 'space-between' },
+  // Neighbours in a carousel are equally high.
+  fill: { flexGrow: 1 },
   header: isLargeText ? { gap: spacing.xs } : { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   image: { width: 40, height: 40 },
   titles: isLargeText ? {} : { flex: 1 },

@@ -38,6 +38,11 @@ export function VoucherSection({ vouchers, ...headerProps }: VoucherSectionProps
               />
             }
           >
+            {voucher.state === 'issued' && (
+              <Text variant="footnote" color="muted">
+                {t('loyalty.vouchers.appliesAtNextScan')}
+              </Text>
+            )}
             <Text variant="footnote" color="muted">
               {describeVoucher(voucher)}
             </Text>
