@@ -58,7 +58,7 @@ export function CouponCard({ coupon }: { coupon: CouponView }) {
             )}
             <View style={styles.spacer} />
             <View style={[styles.footer, isUsable && styles.tallFooter, hasButton && styles.besideButton]}>
-              {isUsable && <CouponExpiry validTo={coupon.validTo} />}
+              {isUsable && status !== 'waiting' && <CouponExpiry validTo={coupon.validTo} />}
               <CouponStatusBadge status={status} />
               {!isUsable && coupon.savedCents > 0 && (
                 <Text variant="footnote" weight="medium" color="savings">

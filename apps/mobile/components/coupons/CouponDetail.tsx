@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import type { CouponView } from '@/hooks/coupons/useCoupons';
 import { useCouponStatus } from '@/hooks/coupons/useCouponStatus';
 import { t } from '@/i18n';
@@ -36,7 +36,9 @@ export function CouponDetail({ coupon }: { coupon: CouponView }) {
           title={t('coupons.detail.minSpend')}
           value={minSpendCents ? formatMoney(minSpendCents) : t('coupons.detail.noMinSpend')}
         />
-        <Row title={t('coupons.detail.uses')} value={formatCouponUses(coupon)} />
+        {coupon.state !== 'expired' && (
+          <Row title={t('coupons.detail.uses')} value={formatCouponUses(coupon)} />
+        )}
         <Row title={t('coupons.detail.valid')} value={formatDateRange(validFrom, validTo)} />
       </RowGroup>
     </>
@@ -78,10 +80,13 @@ function CouponSummary({ coupon }: { coupon: CouponView }) {
 
 function CouponSavingsBadge({ savedCents }: { savedCents: number }) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const isUsed = savedCents > 0;
   return (
     <Card accessible style={[styles.savings, isUsed && styles.usedSavings]}>
-      <IconTile icon="wallet-outline" tone={isUsed ? 'savings' : 'neutral'} size={44} isRound />
+      {!isLargeText && (
+        <IconTile icon="wallet-outline" tone={isUsed ? 'savings' : 'neutral'} size={44} isRound />
+      )}
       <View style={styles.savingsText}>
         <Text variant="footnote" color="muted">
           {t('coupons.detail.savings')}
@@ -98,7 +103,7 @@ function CouponSavingsBadge({ savedCents }: { savedCents: number }) {
 
 const useStyles = createStyles(({ colors }) => ({
   summary: { gap: spacing.md, padding: spacing.sm, paddingBottom: spacing.lg },
-  image: { height: 144, padding: spacing.lg, borderRadius: radii.md, backgroundColor: colors.fill },
+  image: { height: 128, padding: spacing.lg, borderRadius: radii.md, backgroundColor: colors.fill },
   faded: { opacity: 0.4 },
   badges: {
     flexDirection: 'row',

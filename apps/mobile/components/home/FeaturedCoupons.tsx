@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 
 import { CouponCard } from '@/components/coupons/CouponCard';
+import { LinkCard } from '@/components/lists/LinkCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { CouponView } from '@/hooks/coupons/useCoupons';
 import { t } from '@/i18n';
@@ -11,7 +12,17 @@ import { Carousel } from './Carousel';
 export function FeaturedCoupons({ coupons }: { coupons: CouponView[] }) {
   const router = useRouter();
   const featuredCoupons = selectFeaturedCoupons(coupons);
-  if (featuredCoupons.length === 0) return null;
+  if (featuredCoupons.length === 0) {
+    return (
+      <LinkCard
+        href="/offers?segment=offers"
+        icon="pricetag-outline"
+        tone="danger"
+        title={t('home.offers.title')}
+        subtitle={t('home.offers.subtitle')}
+      />
+    );
+  }
 
   return (
     <>

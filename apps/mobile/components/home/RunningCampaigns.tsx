@@ -7,6 +7,13 @@ import type { Campaign } from '@/services/api/types';
 
 import { Carousel } from './Carousel';
 
+/** Orders unfinished campaigns first, and among them the stamp cards. */
+function compareCampaigns(a: Campaign, b: Campaign): number {
+  return (
+    Number(a.isCompleted) - Number(b.isCompleted) || Number(b.type === 'stamps') - Number(a.type === 'stamps')
+  );
+}
+
 export function RunningCampaigns({ campaigns }: { campaigns: Campaign[] }) {
   const router = useRouter();
   if (campaigns.length === 0) return null;
@@ -19,7 +26,7 @@ export function RunningCampaigns({ campaigns }: { campaigns: Campaign[] }) {
         action={{ label: t('home.loyalty'), onPress: openLoyalty }}
       />
       <Carousel cardWidth={334}>
-        {campaigns.map((campaign) => (
+        {[...campaigns].sort(compareCampaigns).map((campaign) => (
           <CampaignCard key={campaign.id} campaign={campaign} onPress={openLoyalty} />
         ))}
       </Carousel>

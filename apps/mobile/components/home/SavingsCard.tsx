@@ -20,6 +20,8 @@ import { formatMoney } from '@/utils/money';
 const MONTH_ONLY_DAY_COUNT = 330;
 /** Below this window width, at a font scale of 1, the illustration would crowd the amount. */
 const ILLUSTRATION_MIN_WIDTH = 360;
+/** From this amount on, the largest type no longer fits one line. */
+const LONG_AMOUNT_CENTS = 100_000;
 
 function describePeriod(startDate: string, today: string): string {
   const month = formatMonthName(startDate);
@@ -54,7 +56,7 @@ export function SavingsCard({ savedCents }: { savedCents: number }) {
               {describePeriod(getDateInTimezone(profile.createdAt, profile.retailerTimezone), today)}
             </Text>
           )}
-          <Text variant="display" color="onBrand">
+          <Text variant={savedCents < LONG_AMOUNT_CENTS ? 'display' : 'largeTitle'} color="onBrand">
             {amount}{' '}
             <Text variant="subheading" weight="medium" color="onBrand" style={styles.savedLabel}>
               {t('home.saved')}
@@ -85,7 +87,7 @@ function PointsRow() {
     <Touchable onPress={() => router.push('/loyalty')} style={styles.points}>
       <View style={styles.inline}>
         <Icon name="star" size={18} color="stamp" />
-        <Text variant="subheading" color="onBrand">
+        <Text variant="subheading" color="onBrand" style={styles.balance}>
           {balance === undefined ? t('home.points') : formatPoints(balance)}
         </Text>
       </View>
@@ -105,7 +107,8 @@ const useStyles = createStyles(({ colors }) => ({
   savingsText: { flex: 1 },
   // A nested line height would replace the amount's on Android.
   savedLabel: { lineHeight: undefined },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  balance: { flexShrink: 1 },
+  inline: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   points: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -25,6 +25,8 @@ import { OfferPicture } from './OfferPicture';
 import { OfferPrice } from './OfferPrice';
 
 const PICTURE_HEIGHT = 184;
+/** A longer title gets smaller type, so that the price stays in view. */
+const LONG_TITLE_LENGTH = 60;
 
 interface OfferSheetProps {
   /** The sheet is closed while this is undefined. */
@@ -70,7 +72,11 @@ function OfferDetail({ offer, onClose }: { offer: Offer; onClose(): void }) {
     <>
       <OfferPicture offer={offer} height={PICTURE_HEIGHT} />
       <View>
-        <Text role="heading" variant="heading">
+        <Text
+          role="heading"
+          variant={offer.title.length > LONG_TITLE_LENGTH ? 'body' : 'heading'}
+          weight="semibold"
+        >
           {offer.title}
         </Text>
         <Text color="muted">{formatPackSummary(offer)}</Text>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useTheme } from '@/contexts/ThemeContext';
 import { usePreferredStore } from '@/hooks/account/useStores';
 import { t } from '@/i18n';
 import { GUTTER, spacing } from '@/theme/layout';
@@ -18,22 +19,27 @@ interface OffersHeaderProps {
 }
 
 export function OffersHeader({ segment, onChangeSegment, onChooseStore }: OffersHeaderProps) {
+  const { isLargeText } = useTheme();
   const store = usePreferredStore();
   const storeName = store ? formatShortStoreName(store) : t('offers.stores.all');
+  const storeChip = (
+    <Chip
+      label={storeName}
+      aria-label={t('offers.stores.change', { name: storeName })}
+      icon="location-outline"
+      trailingIcon="chevron-down"
+      onPress={onChooseStore}
+    />
+  );
+
   return (
     <>
-      <ScreenHeader
-        title={t('offers.title')}
-        actions={
-          <Chip
-            label={storeName}
-            aria-label={t('offers.stores.change', { name: storeName })}
-            icon="location-outline"
-            trailingIcon="chevron-down"
-            onPress={onChooseStore}
-          />
-        }
-      />
+      {/* With large text the title gives way to the list; the segments name the screen. */}
+      {isLargeText ? (
+        <View style={styles.store}>{storeChip}</View>
+      ) : (
+        <ScreenHeader title={t('offers.title')} actions={storeChip} />
+      )}
       <View style={styles.segments}>
         <SegmentedControl
           options={SEGMENTS.map((value) => ({ value, label: t(`offers.segments.${value}`) }))}
@@ -46,5 +52,6 @@ export function OffersHeader({ segment, onChangeSegment, onChooseStore }: Offers
 }
 
 const styles = StyleSheet.create({
+  store: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
   segments: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
 });

@@ -55,7 +55,7 @@ export function Button({
   'aria-label': ariaLabel = label,
   style,
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const isDisabled = disabledReason !== undefined;
   const { foreground, background, border } = getButtonColors(variant, isDisabled);
   const isProminent = !isCompact && (variant === 'filled' || variant === 'danger');
@@ -82,7 +82,9 @@ export function Button({
         >
           {/* The label keeps its space while pending, so that the button does not resize. */}
           <View style={[styles.content, isPending && styles.hidden]}>
-            {icon && <Icon name={icon} size={isCompact ? 16 : 20} color={foreground} />}
+            {icon && (isCompact || !isLargeText) && (
+              <Icon name={icon} size={isCompact ? 16 : 20} color={foreground} />
+            )}
             <Text
               variant={isProminent ? 'subheading' : isCompact ? 'footnote' : 'body'}
               weight={variant === 'plain' || variant === 'outlined' ? 'medium' : 'semibold'}

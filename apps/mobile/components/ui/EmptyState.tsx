@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { radii, spacing } from '@/theme/layout';
 
 import { Button } from './Button';
@@ -17,11 +17,15 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.container}>
-      <View style={styles.circle}>
-        <Illustration name={illustration} size={60} />
-      </View>
+      {/* With large text the picture would push the action off the screen. */}
+      {!isLargeText && (
+        <View style={styles.circle}>
+          <Illustration name={illustration} size={60} />
+        </View>
+      )}
       <Text role="heading" variant="subheading" align="center">
         {title}
       </Text>
@@ -40,7 +44,7 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: isLargeText ? 0 : spacing.lg,
-    paddingVertical: spacing.xxl,
+    paddingVertical: spacing.xl,
   },
   circle: {
     width: 104,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import type { Resource } from '@/hooks/resource';
 import { t } from '@/i18n';
 import { useConnectionStore } from '@/stores/connectionStore';
@@ -24,13 +24,14 @@ function describeLastUpdate(status: string, updatedAt: number): string {
 /** Shows the age of cached data while the phone is offline or after a failed refresh. */
 export function OfflineStrip({ resource }: { resource: Freshness }) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const isOffline = useConnectionStore((state) => state.isOffline);
   if (resource.data === undefined || (!isOffline && !resource.error)) return null;
 
   const status = isOffline ? t('common.freshness.offline') : t('common.freshness.refreshFailed');
   return (
     <View role="status" aria-live="polite" style={styles.strip}>
-      <Icon name="cloud-offline-outline" size={16} color="muted" />
+      {!isLargeText && <Icon name="cloud-offline-outline" size={16} color="muted" />}
       <Text variant="caption" color="muted" style={styles.label}>
         {resource.updatedAt > 0 ? describeLastUpdate(status, resource.updatedAt) : status}
       </Text>
@@ -38,7 +39,7 @@ export function OfflineStrip({ resource }: { resource: Freshness }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -46,7 +47,7 @@ const useStyles = createStyles(({ colors }) => ({
     marginHorizontal: GUTTER,
     marginTop: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: isLargeText ? spacing.xxs : spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.fill,
   },

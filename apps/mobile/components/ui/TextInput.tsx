@@ -1,5 +1,10 @@
 import type { Ref } from 'react';
-import { TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeProps } from 'react-native';
+import {
+  TextInput as NativeTextInput,
+  Platform,
+  StyleSheet,
+  type TextInputProps as NativeProps,
+} from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { spacing, TOUCH_TARGET } from '@/theme/layout';
@@ -17,7 +22,10 @@ export function TextInput({ style, ...props }: TextInputProps) {
   return (
     <NativeTextInput
       placeholderTextColor={colors.muted}
-      selectionColor={colors.primary}
+      // Android draws `selectionColor` opaque behind the text, and colours the cursor separately.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       {...props}
       allowFontScaling={false}

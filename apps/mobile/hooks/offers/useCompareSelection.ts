@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { t } from '@/i18n';
 import type { Offer } from '@/services/api/types';
@@ -18,6 +20,18 @@ export function useCompareSelection(offers: Offer[] | undefined): CompareSelecti
   const isActive = chosenIds !== null;
   // An offer that ends, or that a newly chosen store lacks, could no longer be deselected.
   const offerIds = (chosenIds ?? []).filter((id) => offers?.some((offer) => offer.id === id));
+
+  // Android's back button ends the selection before it leaves the tab.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setChosenIds(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isActive]),
+  );
 
   function toggleOffer({ id }: Offer) {
     const isChosen = offerIds.includes(id);

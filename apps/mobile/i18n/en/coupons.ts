@@ -35,7 +35,7 @@ export const coupons = {
     valid: 'Valid',
     guidance: {
       available: 'Activate it, then show your card at the till.',
-      activated: 'Show your card at the till and it applies by itself.',
+      activated: 'Show your card at the till to use it.',
       waiting: 'The till can’t see this coupon yet. We’ll activate it as soon as you’re online.',
       used_up: 'You’ve used this coupon as often as it allows.',
       expired: 'This coupon ended on {{date}}.',

@@ -14,6 +14,7 @@ export const home = {
   points: 'Your points',
   rewardsReady: { zero: 'Rewards', one: '1 reward ready', other: '{{count}} rewards ready' },
   coupons: 'Coupons for you',
+  offers: { title: 'Browse offers', subtitle: 'No coupons for you right now' },
   campaigns: 'Campaigns',
   loyalty: 'Loyalty',
 } as const;

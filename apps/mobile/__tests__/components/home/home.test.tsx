@@ -53,6 +53,11 @@ test('features three coupons', async () => {
   expect(await screen.findAllByText('Ground coffee')).toHaveLength(3);
 });
 
+test('points to the offers when there are no coupons', async () => {
+  await renderHome();
+  expect(await screen.findByText('Browse offers')).toBeOnTheScreen();
+});
+
 test('the bell names the unread count', async () => {
   api.data.notifications = [buildNotification(), buildNotification({ isRead: true })];
   await renderHome();

@@ -26,7 +26,7 @@ export default function HomeScreen() {
         {(savedCents) => (
           <>
             <SavingsCard savedCents={savedCents} />
-            <FeaturedCoupons coupons={coupons.data ?? []} />
+            {coupons.data && <FeaturedCoupons coupons={coupons.data} />}
             <RunningCampaigns campaigns={campaigns.data ?? []} />
             <RecentListCard />
           </>
