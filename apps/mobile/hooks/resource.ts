@@ -23,6 +23,8 @@ interface ResourceOptions<Data> {
   queryFn: (() => Promise<Data>) | SkipToken;
   enabled?: boolean;
   staleTime?: number;
+  refetchOnReconnect?: 'always';
+  refetchOnWindowFocus?: 'always';
 }
 
 export function useResource<Data>(options: ResourceOptions<Data>): Resource<Data> {

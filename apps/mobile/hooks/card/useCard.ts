@@ -9,5 +9,11 @@ export function useCard(): Resource<Card> {
   const { api } = useServices();
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
   // Another phone may have rotated the token, so every return to the foreground fetches it.
-  return useResource({ queryKey: queryKeys.card, queryFn: api.fetchCard, enabled: isSignedIn, staleTime: 0 });
+  return useResource({
+    queryKey: queryKeys.card,
+    queryFn: api.fetchCard,
+    enabled: isSignedIn,
+    refetchOnReconnect: 'always',
+    refetchOnWindowFocus: 'always',
+  });
 }

@@ -16,6 +16,12 @@ export function useLists(): Resource<ListView[]> {
   const { api, queryClient } = useServices();
   const userId = useSessionStore((state) => state.userId);
   const writes = useWriteQueueStore((state) => state.writes);
-  const lists = useResource({ queryKey: queryKeys.lists, queryFn: () => fetchMergedLists(api, queryClient) });
+  const lists = useResource({
+    queryKey: queryKeys.lists,
+    queryFn: () => fetchMergedLists(api, queryClient),
+    // Other members edit these at any time.
+    refetchOnReconnect: 'always',
+    refetchOnWindowFocus: 'always',
+  });
   return { ...lists, data: lists.data && userId ? createListViews(lists.data, writes, userId) : undefined };
 }

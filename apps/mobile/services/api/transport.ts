@@ -1,7 +1,7 @@
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { recordServerTime } from '@/services/clock';
-import { setOffline } from '@/stores/connectionStore';
+import { setOffline, useConnectionStore } from '@/stores/connectionStore';
 
 import { toRequestError } from './errors';
 
@@ -20,6 +20,13 @@ export function createTransport(apiUrl: string): SendRequest {
 
   return async <Body>({ bearerToken, ...config }: ApiRequest): Promise<Body> => {
     const sentAt = Date.now();
+    const connectionAtStart = useConnectionStore.getState();
+    // A request from before the latest change does not count. Otherwise one failing route among working
+    // ones would flip the state, and start a refetch, as fast as the network allows.
+    const recordOutcome = (hasResponse: boolean): void => {
+      if (useConnectionStore.getState() === connectionAtStart) setOffline(!hasResponse);
+    };
+
     let response: AxiosResponse<Body>;
     try {
       response = await client.request<Body>({
@@ -27,10 +34,10 @@ export function createTransport(apiUrl: string): SendRequest {
         headers: bearerToken ? { Authorization: `Bearer ${bearerToken}` } : {},
       });
     } catch (error) {
-      if (isAxiosError(error)) setOffline(!error.response);
+      if (isAxiosError(error)) recordOutcome(error.response !== undefined);
       throw toRequestError(error);
     }
-    setOffline(false);
+    recordOutcome(true);
     const serverTime = Number(response.headers['server-time']);
     if (serverTime) recordServerTime(serverTime, Date.now() - sentAt);
     return response.data;

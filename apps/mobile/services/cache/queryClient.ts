@@ -23,7 +23,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
         gcTime: Infinity,
         // Offline, a query without data fails and offers Retry instead of pausing behind a skeleton.
         networkMode: 'always',
-        refetchOnReconnect: 'always',
+        refetchOnReconnect: true,
         retry: (failureCount, error) => failureCount === 0 && isServerFailure(error),
       },
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -1,0 +1,33 @@
+import { api } from '@/__tests__/support/api';
+import { createTransport } from '@/services/api/transport';
+import { setOffline, useConnectionStore } from '@/stores/connectionStore';
+
+const checkHealth = () => createTransport(api.url)({ url: '/health' });
+const isOffline = () => useConnectionStore.getState().isOffline;
+
+test('a request without a response sets the app offline', async () => {
+  api.failRoute('*', 'network');
+  await expect(checkHealth()).rejects.toMatchObject({ code: 'no_connection' });
+  expect(isOffline()).toBe(true);
+});
+
+test('an error response sets the app online', async () => {
+  setOffline(true);
+  api.failRoute('*');
+  await expect(checkHealth()).rejects.toMatchObject({ status: 500 });
+  expect(isOffline()).toBe(false);
+});
+
+test('the response to a request from before going offline does not set the app online', async () => {
+  const request = checkHealth();
+  setOffline(true);
+  await request;
+  expect(isOffline()).toBe(true);
+});
+
+test('a failure holds no token', async () => {
+  const error = await createTransport(api.url)({ url: '/me', bearerToken: 'secret-token' }).catch(
+    (cause) => cause,
+  );
+  expect(JSON.stringify(error)).not.toContain('secret-token');
+});
