@@ -8,8 +8,8 @@ interface PreferencesState {
   appearance: Appearance;
   /** Multiplies the system's font scale. */
   textScale: number;
-  setAppearance(appearance: Appearance): void;
-  setTextScale(textScale: number): void;
+  setAppearance: (appearance: Appearance) => void;
+  setTextScale: (textScale: number) => void;
 }
 
 /** Display settings of this phone. They hold nothing personal and outlast a sign-out. */

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 interface ToastContent {
   message: string;
-  action?: { label: string; onPress(): void };
+  action?: { label: string; onPress: () => void };
 }
 
 export interface Toast extends ToastContent {

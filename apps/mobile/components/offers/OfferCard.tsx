@@ -23,7 +23,7 @@ interface OfferCardProps {
   offer: Offer;
   /** Defined while offers are being chosen for Compare, which makes the card a checkbox. */
   isSelected?: boolean;
-  onPress(offer: Offer): void;
+  onPress: (offer: Offer) => void;
 }
 
 export const OfferCard = memo(function OfferCard({ offer, isSelected, onPress }: OfferCardProps) {

@@ -22,7 +22,7 @@ const SKELETON_ROW_COUNT = 3;
 interface OfferGridProps {
   search: OfferSearch;
   selection: CompareSelection;
-  onChooseStore(): void;
+  onChooseStore: () => void;
 }
 
 export function OfferGrid({ search, selection, onChooseStore }: OfferGridProps) {

@@ -31,7 +31,7 @@ const LONG_TITLE_LENGTH = 60;
 interface OfferSheetProps {
   /** The sheet is closed while this is undefined. */
   offerId: string | undefined;
-  onClose(): void;
+  onClose: () => void;
 }
 
 export function OfferSheet({ offerId, onClose }: OfferSheetProps) {
@@ -62,7 +62,7 @@ export function OfferSheet({ offerId, onClose }: OfferSheetProps) {
   );
 }
 
-function OfferDetail({ offer, onClose }: { offer: Offer; onClose(): void }) {
+function OfferDetail({ offer, onClose }: { offer: Offer; onClose: () => void }) {
   const router = useRouter();
   const coupons = (useCoupons().data ?? []).filter(
     (coupon) => isCouponUsable(coupon) && coupon.productRefs.includes(offer.productRef),

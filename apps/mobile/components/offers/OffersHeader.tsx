@@ -14,8 +14,8 @@ type Segment = (typeof SEGMENTS)[number];
 
 interface OffersHeaderProps {
   segment: Segment;
-  onChangeSegment(segment: Segment): void;
-  onChooseStore(): void;
+  onChangeSegment: (segment: Segment) => void;
+  onChooseStore: () => void;
 }
 
 export function OffersHeader({ segment, onChangeSegment, onChooseStore }: OffersHeaderProps) {

@@ -7,7 +7,7 @@ import { formatDiscount, formatUnitPrice } from '@/utils/offerText';
 
 export interface ComparisonFact {
   label: string;
-  formatValue(offer: Offer): string;
+  formatValue: (offer: Offer) => string;
   /** The offers whose value is highlighted. */
   bestIds: string[];
 }

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { StorePicker } from './StorePicker';
 
 /** Saves the chosen store to the profile and closes. */
-export function PreferredStoreSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }) {
+export function PreferredStoreSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const profile = useProfile().data;
   const updateProfile = useUpdateProfile();
   return (

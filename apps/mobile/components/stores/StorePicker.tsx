@@ -21,7 +21,7 @@ const MAX_ROW_COUNT = 30;
 interface StorePickerProps {
   /** Null stands for all stores. */
   selectedStoreId: string | null;
-  onSelect(storeId: string | null): void;
+  onSelect: (storeId: string | null) => void;
 }
 
 /** A search field over the list of stores, for a `Screen` or a `Sheet`. */

@@ -32,7 +32,7 @@ function getButtonColors(variant: keyof typeof variants, isDisabled: boolean): B
 
 interface ButtonProps {
   label: string;
-  onPress(): void;
+  onPress: () => void;
   variant?: keyof typeof variants;
   icon?: IconName;
   isCompact?: boolean;

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  onPress(): void;
+  onPress: () => void;
   /** Makes the chip one choice of several. Without it, the chip is a button. */
   isSelected?: boolean;
   isTinted?: boolean;

@@ -9,7 +9,7 @@ interface ChoiceRowProps {
   subtitle?: string;
   value?: string;
   isChecked: boolean;
-  onPress(): void;
+  onPress: () => void;
 }
 
 export function ChoiceRow({ isChecked, onPress, ...rowProps }: ChoiceRowProps) {

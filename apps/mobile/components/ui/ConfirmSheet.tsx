@@ -14,8 +14,8 @@ interface ConfirmSheetProps {
   isDestructive?: boolean;
   isPending?: boolean;
   disabledReason?: string;
-  onConfirm(): void;
-  onClose(): void;
+  onConfirm: () => void;
+  onClose: () => void;
   children?: ReactNode;
 }
 

@@ -7,7 +7,7 @@ import { useConnectionStore } from '@/stores/connectionStore';
 import { EmptyState } from './EmptyState';
 
 /** Takes the place of content that could not be loaded and is not cached. */
-export function ErrorState({ onRetry }: { onRetry(): Promise<unknown> }) {
+export function ErrorState({ onRetry }: { onRetry: () => Promise<unknown> }) {
   const isOffline = useConnectionStore((state) => state.isOffline);
   const [isRetrying, setIsRetrying] = useState(false);
   const title = isOffline ? t('common.offline.title') : t('common.loadFailed.title');

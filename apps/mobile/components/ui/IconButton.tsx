@@ -13,7 +13,7 @@ interface IconButtonProps {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
-  onPress(): void;
+  onPress: () => void;
   variant?: keyof typeof iconColors;
   color?: ColorName;
   isDisabled?: boolean;

@@ -11,7 +11,7 @@ import { ErrorState } from './ErrorState';
 interface ResourceViewProps<Data> {
   resource: Resource<Data>;
   skeleton: ReactNode;
-  children(data: Data): ReactNode;
+  children: (data: Data) => ReactNode;
 }
 
 /** Renders a resource's data whenever it has any, so a failed refresh never replaces cached content. */

@@ -20,7 +20,7 @@ interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'ari
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `null` removes it. A pressable row must not hold a control. */
   trailing?: ReactNode;
-  onPress?(): void;
+  onPress?: () => void;
 }
 
 export function Row({

@@ -12,7 +12,7 @@ interface SearchFieldProps {
   /** Serves as the placeholder too. */
   label: string;
   value: string;
-  onChangeText(value: string): void;
+  onChangeText: (value: string) => void;
   style?: StyleProp<ViewStyle>;
 }
 

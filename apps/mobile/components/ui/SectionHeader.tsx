@@ -9,7 +9,7 @@ interface SectionHeaderProps {
   title: string;
   /** A small muted label, as above a group of rows. */
   isSubtle?: boolean;
-  action?: { label: string; onPress(): void };
+  action?: { label: string; onPress: () => void };
 }
 
 export function SectionHeader({ title, isSubtle = false, action }: SectionHeaderProps) {

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange: (value: Value) => void;
 }
 
 export function SegmentedControl<Value extends string>({

@@ -9,7 +9,7 @@ import { EnclosingSheetContext, useSheetPresentation } from './useSheetPresentat
 interface SheetProps extends SheetContent {
   isOpen: boolean;
   /** Called for the close button, the backdrop, a drag and Android's back button. */
-  onClose(): void;
+  onClose: () => void;
 }
 
 /** To open a second sheet, render it inside this one, or close this one as it opens. */

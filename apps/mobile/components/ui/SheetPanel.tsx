@@ -28,7 +28,7 @@ export interface SheetContent {
 
 interface SheetPanelProps extends SheetContent {
   isOpen: boolean;
-  onClose(): void;
+  onClose: () => void;
 }
 
 export function SheetPanel({

@@ -10,7 +10,7 @@ interface SwitchRowProps {
   subtitle?: string;
   icon?: IconName;
   value: boolean;
-  onValueChange(value: boolean): void;
+  onValueChange: (value: boolean) => void;
   isDisabled?: boolean;
 }
 

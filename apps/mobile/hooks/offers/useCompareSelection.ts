@@ -11,8 +11,8 @@ import { MAX_COMPARED_OFFERS } from '@/utils/offerComparison';
 export interface CompareSelection {
   isActive: boolean;
   offerIds: string[];
-  toggleActive(): void;
-  toggleOffer(offer: Offer): void;
+  toggleActive: () => void;
+  toggleOffer: (offer: Offer) => void;
 }
 
 export function useCompareSelection(offers: Offer[] | undefined): CompareSelection {

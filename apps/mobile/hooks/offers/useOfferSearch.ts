@@ -7,7 +7,7 @@ export interface OfferSearch {
   filter: OfferFilter;
   categories: string[];
   results: Offer[];
-  updateFilter(changes: Partial<OfferFilter>): void;
+  updateFilter: (changes: Partial<OfferFilter>) => void;
 }
 
 export function useOfferSearch(offers: Offer[] | undefined): OfferSearch {
