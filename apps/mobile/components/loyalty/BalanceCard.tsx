@@ -22,9 +22,11 @@ export function BalanceCard({ balance, onOpenHistory }: BalanceCardProps) {
     <View style={styles.card}>
       <View style={styles.summary}>
         <View style={styles.texts}>
-          <Text variant="subheading" weight="medium">
-            <Text variant="display">{formatPointCount(balance)}</Text>{' '}
-            {t('loyalty.balance.unit', { count: balance })}
+          <Text variant="display">
+            {formatPointCount(balance)}{' '}
+            <Text variant="subheading" weight="medium" style={styles.unit}>
+              {t('loyalty.balance.unit', { count: balance })}
+            </Text>
           </Text>
           <Text variant="footnote" color="earned">
             {t('loyalty.balance.earningRate')}
@@ -48,6 +50,8 @@ const useStyles = createStyles(({ colors }) => ({
   card: { paddingHorizontal: 20, borderRadius: radii.xl, backgroundColor: colors.earnedTint },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
   texts: { flex: 1 },
+  // A smaller line height on a nested text would clip the number on the same line.
+  unit: { lineHeight: undefined },
   link: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -51,7 +51,7 @@ export function CampaignCard({ campaign, onPress }: CampaignCardProps) {
       <View style={styles.header}>
         <RemoteImage url={imageUrl} placeholderIcon="ribbon-outline" style={styles.image} />
         <View style={styles.titles}>
-          <Text weight="semibold" numberOfLines={onPress && 2}>
+          <Text weight="semibold" numberOfLines={onPress ? 2 : 3}>
             {title}
           </Text>
           <Text variant="footnote" color="muted">

@@ -52,8 +52,8 @@ export const loyalty = {
     title: 'Points history',
     reasons: {
       purchase: 'Shop',
-      campaign: 'Campaign bonus',
-      reward: 'Reward redeemed',
+      campaign: 'Bonus',
+      reward: 'Reward',
       void: 'Cancelled shop',
       withheld: 'Owed from a cancelled shop',
     },
