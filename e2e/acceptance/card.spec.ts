@@ -1,14 +1,19 @@
+import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
-import decodeQrCode from 'jsqr';
-import { PNG } from 'pngjs';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 import { expect, test } from '../support/fixtures';
 import { getVisibleText } from '../support/locators';
 
+// By default the decoder downloads this file.
+const wasmBinary = readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
+prepareZXingModule({ overrides: { wasmBinary } });
+
 /** Reads the code from a screenshot, as a scanner that accepts only black on white would. */
 async function scanScreen(page: Page): Promise<string | undefined> {
-  const { data, width, height } = PNG.sync.read(await page.screenshot());
-  return decodeQrCode(new Uint8ClampedArray(data), width, height, { inversionAttempts: 'dontInvert' })?.data;
+  const [barcode] = await readBarcodes(await page.screenshot(), { tryInvert: false });
+  return barcode?.text;
 }
 
 const waitUntilCached = (page: Page, resource: string) =>
