@@ -14,5 +14,5 @@ function formatDuration(totalMinutes: number): string {
 
 /** Formats a recipe's time and occasion as `20 min · Quick`. */
 export function formatRecipeSummary({ minutes, occasion }: Recipe): string {
-  return `${formatDuration(minutes)} · ${t(`recipes.occasions.${occasion}`)}`;
+  return t(`recipes.summary.${occasion}`, { duration: formatDuration(minutes) });
 }

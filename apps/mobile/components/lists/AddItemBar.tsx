@@ -1,18 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  useWindowDimensions,
-  View,
-  type TextInput as NativeTextInput,
-} from 'react-native';
+import { AccessibilityInfo, Keyboard, View, type TextInput as NativeTextInput } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
-import { createStyles, useTheme } from '@/contexts/ThemeContext';
+import { createStyles } from '@/contexts/ThemeContext';
 import { useAddItems } from '@/hooks/lists/useAddItems';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { t } from '@/i18n';
 import type { ShoppingList } from '@/services/api/types';
 import type { NewItem } from '@/services/sync/listActions';
@@ -25,8 +20,6 @@ import { parseItemInput, type ParsedItem } from '@/utils/quantity';
 import { ItemSuggestions } from './ItemSuggestions';
 
 const BAR_HEIGHT = 48;
-/** The window width, at a font scale of 1, that the placeholder with its example needs. */
-const FULL_PLACEHOLDER_WIDTH = 360;
 
 function getInputError(list: ShoppingList, { text, quantity }: ParsedItem): string | undefined {
   if (text === '') return undefined;
@@ -41,8 +34,7 @@ interface AddItemBarProps {
 
 export function AddItemBar({ list, onAdded }: AddItemBarProps) {
   const styles = useStyles();
-  const { fontScale } = useTheme();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const inputRef = useRef<NativeTextInput>(null);
   const [input, setInput] = useState('');
   const [isTyping, setIsTyping] = useState(false);
@@ -91,9 +83,7 @@ export function AddItemBar({ list, onAdded }: AddItemBarProps) {
           <TextInput
             ref={inputRef}
             aria-label={t('lists.add.label')}
-            placeholder={t(
-              width / fontScale < FULL_PLACEHOLDER_WIDTH ? 'lists.add.label' : 'lists.add.placeholder',
-            )}
+            placeholder={t(isNarrow ? 'lists.add.label' : 'lists.add.placeholder')}
             value={input}
             onChangeText={setInput}
             onFocus={() => setIsTyping(true)}

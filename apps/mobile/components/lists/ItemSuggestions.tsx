@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useMatchIndex } from '@/hooks/matching/useMatchIndex';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { t } from '@/i18n';
 import type { Offer } from '@/services/api/types';
 import type { NewItem } from '@/services/sync/listActions';
@@ -31,6 +32,7 @@ interface ItemSuggestionsProps {
 /** Suggests current offers and the shopper's earlier items. */
 export function ItemSuggestions({ typedItem: { text, quantity }, isOpen, onSelect }: ItemSuggestionsProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const index = useMatchIndex();
   const history = useListUsageStore((state) => state.itemHistory);
   const offers =
@@ -40,32 +42,28 @@ export function ItemSuggestions({ typedItem: { text, quantity }, isOpen, onSelec
     .slice(0, MAX_SUGGESTION_COUNT);
   if (offers.length === 0 && earlierTexts.length === 0) return null;
 
+  const offerButtons = offers.map((offer) => (
+    <OfferSuggestion
+      key={offer.id}
+      offer={offer}
+      onPress={() => onSelect({ ...buildOfferItem(offer), quantity })}
+    />
+  ));
+  const historyChips = earlierTexts.map((name) => (
+    <Chip
+      key={name}
+      label={name}
+      aria-label={t('lists.add.suggestion', { name })}
+      icon="time-outline"
+      onPress={() => onSelect({ text: name, quantity })}
+    />
+  ));
+  // Above the keyboard, a small screen has room for one row only.
+  const rows = isNarrow ? [[...historyChips, ...offerButtons]] : [offerButtons, historyChips];
+
   return (
     <View style={styles.suggestions}>
-      {offers.length > 0 && (
-        <ChipRow>
-          {offers.map((offer) => (
-            <OfferSuggestion
-              key={offer.id}
-              offer={offer}
-              onPress={() => onSelect({ ...buildOfferItem(offer), quantity })}
-            />
-          ))}
-        </ChipRow>
-      )}
-      {earlierTexts.length > 0 && (
-        <ChipRow>
-          {earlierTexts.map((name) => (
-            <Chip
-              key={name}
-              label={name}
-              aria-label={t('lists.add.suggestion', { name })}
-              icon="time-outline"
-              onPress={() => onSelect({ text: name, quantity })}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {rows.map((row, rowIndex) => row.length > 0 && <ChipRow key={rowIndex}>{row}</ChipRow>)}
     </View>
   );
 }
@@ -79,7 +77,7 @@ function OfferSuggestion({ offer, onPress }: { offer: Offer; onPress: () => void
       onPress={onPress}
       style={styles.offer}
     >
-      <RemoteImage url={offer.imageUrl} style={styles.image} />
+      <RemoteImage url={offer.imageUrl} placeholderIcon="pricetag-outline" style={styles.image} />
       <View style={styles.offerTexts}>
         <Text variant="footnote" weight="medium" numberOfLines={1}>
           {offer.title}

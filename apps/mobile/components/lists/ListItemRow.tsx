@@ -18,6 +18,7 @@ import { UnsentMark } from './UnsentMark';
 
 const ROW_PADDING = 10;
 const TAG_LINE_HEIGHT = 28;
+const ROW_INSET = 14;
 const TEXT_INSET = 50;
 
 /** Only primitives and stable references, so that `memo` skips every row that an edit leaves unchanged. */
@@ -112,7 +113,7 @@ const useStyles = createStyles(({ isLargeText }) => ({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 14,
+    paddingLeft: ROW_INSET,
     paddingVertical: ROW_PADDING,
   },
   body: {
@@ -121,13 +122,13 @@ const useStyles = createStyles(({ isLargeText }) => ({
     ...(!isLargeText && { flexDirection: 'row', alignItems: 'center', gap: spacing.sm }),
   },
   // A control cannot contain another, so the tags are a sibling drawn over space that the checkbox keeps free.
-  bodyAboveTags: { marginBottom: TAG_LINE_HEIGHT - spacing.xxs },
+  bodyAboveTags: { marginBottom: isLargeText ? 0 : TAG_LINE_HEIGHT - spacing.xxs },
   tags: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    marginTop: -(TAG_LINE_HEIGHT + ROW_PADDING - spacing.xs),
-    paddingLeft: TEXT_INSET,
+    marginTop: isLargeText ? -spacing.xs : -(TAG_LINE_HEIGHT + ROW_PADDING - spacing.xs),
+    paddingLeft: isLargeText ? ROW_INSET : TEXT_INSET,
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },

@@ -5,9 +5,9 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useTheme } from '@/contexts/ThemeContext';
 import { useIsOwner } from '@/hooks/lists/useIsOwner';
 import { useListStream } from '@/hooks/lists/useListStream';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { t } from '@/i18n';
 import { setRecentList } from '@/stores/listUsageStore';
 
@@ -18,7 +18,7 @@ import { ListMenu } from './ListMenu';
 import { ShareSheet } from './ShareSheet';
 
 export function ListScreen({ list, resource }: ListScreenProps) {
-  const { isLargeText } = useTheme();
+  const isNarrow = useIsNarrow();
   const isOwner = useIsOwner(list);
   const [openSheet, setOpenSheet] = useState<'share' | 'menu' | null>(null);
   const [addedCount, setAddedCount] = useState(0);
@@ -30,7 +30,7 @@ export function ListScreen({ list, resource }: ListScreenProps) {
     : { label: t('lists.menu.members'), onPress: () => router.push(`/lists/${list.id}/members`) };
   const actions = (
     <>
-      {isOwner && !isLargeText ? (
+      {isOwner && !isNarrow ? (
         <Chip {...peopleAction} icon="people-outline" isTinted />
       ) : (
         <IconButton {...peopleAction} icon="people-outline" variant="tinted" />

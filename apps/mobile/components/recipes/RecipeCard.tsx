@@ -33,15 +33,19 @@ export function RecipeCard({ recipe, offerCount }: RecipeCardProps) {
           style={[styles.image, isFeatured && styles.featuredImage]}
         />
         <View style={styles.details}>
-          <View style={styles.texts}>
-            <Text variant={isFeatured ? 'subheading' : 'body'} weight={isFeatured ? 'semibold' : 'medium'}>
-              {recipe.title}
-            </Text>
+          <Text
+            variant={isFeatured ? 'subheading' : 'body'}
+            weight={isFeatured ? 'semibold' : 'medium'}
+            numberOfLines={3}
+          >
+            {recipe.title}
+          </Text>
+          <View style={styles.summary}>
             <Text variant="footnote" color="muted">
               {formatRecipeSummary(recipe)}
             </Text>
+            {isFeatured && <Tag tone="savings" label={t('recipes.offerCount', { count: offerCount })} />}
           </View>
-          {isFeatured && <Tag tone="savings" label={t('recipes.offerCount', { count: offerCount })} />}
         </View>
       </Touchable>
       <View style={styles.favourite}>
@@ -57,11 +61,17 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
   image: { aspectRatio: isLargeText ? 1.8 : 4 / 3, borderRadius: radii.md, backgroundColor: colors.fill },
   featuredImage: { aspectRatio: 1.8 },
   details: {
-    gap: spacing.sm,
+    flexGrow: 1,
+    justifyContent: 'space-between',
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.xs,
-    ...(!isLargeText && { flexDirection: 'row', alignItems: 'center' }),
   },
-  texts: isLargeText ? {} : { flex: 1 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   favourite: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

@@ -6,6 +6,11 @@ export const recipes = {
   showAll: 'Show all recipes',
   browseAll: 'Browse all recipes',
   occasions: { all: 'All', quick: 'Quick', everyday: 'Everyday', special: 'Special occasion' },
+  summary: {
+    quick: '{{duration}} · Quick',
+    everyday: '{{duration}} · Everyday',
+    special: '{{duration}} · Special',
+  },
   sections: {
     offers: 'Cook with this week’s offers',
     all: 'All recipes',
@@ -29,7 +34,6 @@ export const recipes = {
     onOffer: 'On offer',
     coupon: 'Coupon',
     addToList: 'Add ingredients to list',
-    shortAddToList: 'Add to list',
     missingTitle: 'This recipe isn’t available',
     missingMessage: 'It’s no longer in our collection, but plenty of others are.',
   },
