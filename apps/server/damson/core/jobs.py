@@ -27,7 +27,13 @@ def init_jobs(app: Flask, settings: Settings, broker_url: str, schedule: Schedul
         task_acks_late=True,
         # A request does not wait for an unreachable broker. Periodic jobs pick up what was not enqueued.
         task_publish_retry=False,
-        broker_transport_options={"socket_connect_timeout": 1, "socket_timeout": 5, "max_retries": 0},
+        broker_transport_options={
+            "socket_connect_timeout": 1,
+            "socket_timeout": 5,
+            "max_retries": 0,
+            # With the emulation, a worker that holds a delayed job exits when it loses Redis.
+            "ack_emulation": False,
+        },
         broker_connection_max_retries=None,
         worker_hijack_root_logger=False,
     )
