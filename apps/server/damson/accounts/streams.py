@@ -42,7 +42,9 @@ def publish_after_commit(
     rooms = [get_room_name(session_id) for session_id in session_ids]
     # Socket.IO treats an empty room list as a broadcast to the namespace.
     if rooms:
-        run_after_commit(partial(get_socketio().emit, event, payload, to=rooms, namespace=namespace))
+        # The stubs type `to` as one room, while Socket.IO also takes a list.
+        emit = partial(get_socketio().emit, event, payload, to=rooms, namespace=namespace)  # type: ignore[arg-type]
+        run_after_commit(emit)
 
 
 def publish_receipt(user_id: UUID, receipt_id: UUID) -> None:

@@ -53,6 +53,10 @@ def process_document(document: dict[str, Any] | str) -> dict[str, Any]:
             operation["responses"]["default"] = DEFAULT_RESPONSE
             if "requestBody" in operation:
                 operation["requestBody"]["required"] = True
+            for parameter in operation.get("parameters", ()):
+                # APIFlask documents Flask's `uuid` converter as a plain string.
+                if parameter["in"] == "path" and parameter["name"].endswith("_id"):
+                    parameter["schema"]["format"] = "uuid"
     return processed
 
 

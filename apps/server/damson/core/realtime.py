@@ -11,7 +11,7 @@ MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
 def init_realtime(app: Flask, adapters: Adapters) -> SocketIO:
-    return SocketIO(
+    return SocketIO(  # type: ignore[call-arg]  # The stubs omit `namespaces` and `transports`.
         app,
         client_manager=adapters.socket_manager,
         async_mode=adapters.socket_async_mode,

@@ -30,7 +30,7 @@ class RedisSocketManager(socketio.PubSubManager):
     server: socketio.Server
 
     def __init__(self, redis_url: str) -> None:
-        super().__init__(channel="damson-sockets")
+        super().__init__(channel="damson-sockets")  # type: ignore[no-untyped-call]
         # Without NoBackoff and 0 retries, redis-py would resubscribe silently and hide a gap.
         self._redis = redis.Redis.from_url(
             redis_url,

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -15,6 +16,10 @@ from damson.shopping_lists.models import ShoppingList
 from damson.shopping_lists.rules import parse_invite_code
 
 JOIN_RATE_LIMIT = "10 per minute; 100 per day"
+HTML_RESPONSE: dict[str, Any] = {
+    "description": "An HTML page",
+    "content": {"text/html": {"schema": {"type": "string"}}},
+}
 
 blueprint = APIBlueprint("shopping_lists", __name__, template_folder="templates")
 
@@ -143,9 +148,7 @@ def join_list(json_data: schemas.JoinRequest) -> ShoppingList:
 
 
 @blueprint.get("/join/<code>")
-@blueprint.doc(
-    responses={200: {"description": "An HTML page", "content": {"text/html": {"schema": {"type": "string"}}}}}
-)
+@blueprint.doc(responses={200: HTML_RESPONSE})
 def show_invite_page(code: str) -> Response:
     """Show an invite code and a link that opens the app
 

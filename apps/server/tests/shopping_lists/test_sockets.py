@@ -59,6 +59,12 @@ def test_list_deletion_is_announced(owner, list_id, member_socket):
     assert member_socket.read_events() == [["list"]]
 
 
+def test_account_deletion_of_the_owner_is_announced(owner, member_socket):
+    owner.client.delete("/me")
+
+    assert member_socket.read_events() == [["list"]]
+
+
 def test_removed_member_learns_of_the_removal_and_receives_nothing_more(
     owner, member, list_id, member_socket
 ):
