@@ -1,7 +1,7 @@
 import ssl
-import subprocess
 
 import pytest
+import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 from flask import Flask
@@ -26,21 +26,14 @@ class Handler:
         return self.recipient_reply
 
 
-@pytest.fixture(scope="module")
-def certificate_path(tmp_path_factory):
-    path = tmp_path_factory.mktemp("smtp") / "certificate.pem"
-    options = "req -x509 -newkey rsa:2048 -nodes -subj /CN=smtp -addext subjectAltName=IP:127.0.0.1"
-    command = ["openssl", *options.split(), "-out", path, "-keyout", path.with_suffix(".key")]
-    subprocess.run(command, check=True, capture_output=True)
-    return path
-
-
 @pytest.fixture
-def server(certificate_path, monkeypatch):
+def server(tmp_path, monkeypatch):
     """Requires STARTTLS and a login. The client trusts its certificate."""
-    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+    authority = trustme.CA()
+    authority.cert_pem.write_to_path(tmp_path / "authority.pem")
+    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "authority.pem"))
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    context.load_cert_chain(certificate_path, certificate_path.with_suffix(".key"))
+    authority.issue_cert(LOOPBACK_HOST).configure_cert(context)
     controller = Controller(
         Handler(),
         hostname=LOOPBACK_HOST,

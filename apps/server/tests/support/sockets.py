@@ -1,10 +1,16 @@
 """A synchronous Socket.IO client, so that a test can assert that no event was sent."""
 
+import time
+
 from socketio import packet
 from websocket import create_connection
 
 TIMEOUT_SECONDS = 30
 ENGINE_IO_PING, ENGINE_IO_PONG, ENGINE_IO_MESSAGE = "2", "3", "4"
+
+
+def convert_to_event(received):
+    return ["disconnect"] if received.packet_type == packet.DISCONNECT else received.data
 
 
 class StreamSocket:
@@ -18,10 +24,12 @@ class StreamSocket:
         reply = self._receive_packet()
         self.refusal = reply.data["message"] if reply.packet_type == packet.CONNECT_ERROR else None
 
-    def wait_for_event(self):
-        """Return the next event as [name, *arguments], or ["disconnect"]."""
-        received = self._receive_packet()
-        return ["disconnect"] if received.packet_type == packet.DISCONNECT else received.data
+    def wait_for_event(self, name):
+        """Skip to the next event called `name`, and return it as [name, *arguments]."""
+        while (event := convert_to_event(self._receive_packet()))[0] != name:
+            if event == ["disconnect"]:
+                raise ConnectionError(f"the socket was disconnected before event {name!r}")
+        return event
 
     def read_events(self):
         """Return the events that the server has sent so far."""
@@ -29,7 +37,7 @@ class StreamSocket:
         self._send_connect("/unknown", auth=None)
         events = []
         while (received := self._receive_packet()).packet_type != packet.CONNECT_ERROR:
-            events.append(received.data)
+            events.append(convert_to_event(received))
         return events
 
     def close(self):
@@ -39,6 +47,10 @@ class StreamSocket:
         self._connection.send(ENGINE_IO_MESSAGE + packet.Packet(packet.CONNECT, auth, namespace).encode())
 
     def _receive_packet(self):
+        # The server's pings would otherwise restart the connection's timeout forever.
+        deadline = time.monotonic() + TIMEOUT_SECONDS
         while (message := self._connection.recv()) == ENGINE_IO_PING:
+            if time.monotonic() > deadline:
+                raise TimeoutError(f"no packet within {TIMEOUT_SECONDS} s")
             self._connection.send(ENGINE_IO_PONG)
         return packet.Packet(encoded_packet=message.removeprefix(ENGINE_IO_MESSAGE))

@@ -93,7 +93,12 @@ class ProductionStack:
         return process
 
     def _get_environment(self) -> dict[str, str]:
-        return {**os.environ, "no_proxy": LOOPBACK_HOST, **self.environment}
+        # A bytecode cache of its own keeps restarts fast, also where the installed packages have none.
+        bytecode_cache = {
+            "PYTHONDONTWRITEBYTECODE": "",
+            "PYTHONPYCACHEPREFIX": str(self.directory / "bytecode"),
+        }
+        return {**os.environ, **bytecode_cache, "no_proxy": LOOPBACK_HOST, **self.environment}
 
 
 @contextmanager
