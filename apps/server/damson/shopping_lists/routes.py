@@ -16,9 +16,8 @@ from damson.shopping_lists.models import ShoppingList
 from damson.shopping_lists.rules import parse_invite_code
 
 JOIN_RATE_LIMIT = "10 per minute; 100 per day"
-HTML_RESPONSE: dict[str, Any] = {
-    "description": "An HTML page",
-    "content": {"text/html": {"schema": {"type": "string"}}},
+HTML_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"description": "An HTML page", "content": {"text/html": {"schema": {"type": "string"}}}}
 }
 
 blueprint = APIBlueprint("shopping_lists", __name__, template_folder="templates")
@@ -148,7 +147,7 @@ def join_list(json_data: schemas.JoinRequest) -> ShoppingList:
 
 
 @blueprint.get("/join/<code>")
-@blueprint.doc(responses={200: HTML_RESPONSE})
+@blueprint.doc(responses=HTML_RESPONSES)
 def show_invite_page(code: str) -> Response:
     """Show an invite code and a link that opens the app
 
