@@ -46,7 +46,12 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: 'dev/mobile/tsconfig.json' } } },
-    rules: { eqeqeq: 'error', 'no-empty': 'error' },
+    rules: {
+      eqeqeq: 'error',
+      'no-empty': 'error',
+      // axios and fast-check document calls on their default export.
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,6 +1,7 @@
 const { concurrently } = require('concurrently');
 
-const { API_PORT = '8000', EXPO_PORT = '8081' } = process.env;
+const API_PORT = process.env.API_PORT ?? '8000';
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 
 const { result } = concurrently(
   [

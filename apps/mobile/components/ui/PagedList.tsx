@@ -38,6 +38,7 @@ export function PagedList<Item extends { id: string }>({
       // New entries arrive at the top, and should be seen.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      tabIndex={0}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={
