@@ -11,7 +11,7 @@ from damson.accounts.models import Session
 from damson.accounts.sessions import build_refresh_token_filter
 from damson.accounts.tokens import TokenClaims, read_claims
 from damson.core.clock import get_now
-from damson.core.database import db
+from damson.core.database import db, execute_plain
 
 
 @dataclass(frozen=True)
@@ -35,7 +35,8 @@ def authenticate_access_token(token: str) -> Shopper | None:
     claims = read_claims(token)
     if claims is None or claims.token_type != "access":
         return None
-    user_id = db.session.scalar(SELECT_SESSION_USER_ID, {"session_id": claims.session_id, "now": get_now()})
+    parameters = {"session_id": claims.session_id, "now": get_now()}
+    user_id = execute_plain(SELECT_SESSION_USER_ID, parameters).scalar()
     return Shopper(user_id, claims.session_id, claims) if user_id else None
 
 

@@ -5,13 +5,13 @@ published. A session that has ended therefore receives nothing more, whichever s
 """
 
 import logging
-from collections.abc import Callable, Collection, Mapping
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from functools import partial
 from uuid import UUID
 
 from flask_socketio import join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 
 from damson.accounts.authentication import Shopper, authenticate_access_token
 from damson.accounts.models import Session
@@ -24,21 +24,24 @@ logger = logging.getLogger(__name__)
 
 SHOPPER_NAMESPACE = "/me/stream"
 
+SELECT_LIVE_SESSION_IDS = select(Session.id).where(Session.expires_at > bindparam("now"))
 
-def get_room_name(session_id: UUID) -> str:
+
+def list_live_session_ids(user_id: UUID) -> Sequence[UUID]:
+    return db.session.scalars(SELECT_LIVE_SESSION_IDS.filter_by(user_id=user_id), {"now": get_now()}).all()
+
+
+def get_room_name(session_id: UUID | str) -> str:
     return f"session:{session_id}"
 
 
 def publish_after_commit(
-    user_ids: Collection[UUID] | Select[UUID],
+    session_ids: Iterable[UUID | str],
     namespace: str,
     event: str,
     payload: Mapping[str, object] | None = None,
 ) -> None:
-    """Emit `event` to the live sessions of `user_ids` once the transaction commits."""
-    session_ids = db.session.scalars(
-        select(Session.id).where(Session.user_id.in_(user_ids), Session.expires_at > get_now())
-    )
+    """Emit `event` to the sockets of `session_ids` once the transaction commits."""
     rooms = [get_room_name(session_id) for session_id in session_ids]
     # Socket.IO treats an empty room list as a broadcast to the namespace.
     if rooms:
@@ -47,8 +50,8 @@ def publish_after_commit(
         run_after_commit(emit)
 
 
-def publish_receipt(user_id: UUID, receipt_id: UUID) -> None:
-    publish_after_commit([user_id], SHOPPER_NAMESPACE, "receipt", {"receiptId": str(receipt_id)})
+def publish_receipt(session_ids: Iterable[UUID | str], receipt_id: UUID) -> None:
+    publish_after_commit(session_ids, SHOPPER_NAMESPACE, "receipt", {"receiptId": str(receipt_id)})
 
 
 def accept_socket(auth: object, authorize: Callable[[Shopper], object] | None = None) -> None:

@@ -11,7 +11,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, CheckConstraint, Numeric, Text, select, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from damson.core.database import Base, db
+from damson.core.database import Base, execute_plain
 
 Euros = Annotated[Decimal, mapped_column(Numeric(8, 2))]
 TextArray = Annotated[list[str], mapped_column(ARRAY(Text), server_default="{}")]
@@ -68,7 +68,7 @@ SELECT_CONTENT_VERSION = select(ContentVersion.version)
 
 def get_content_version() -> UUID | None:
     """Return None until the first content is written."""
-    return db.session.scalar(SELECT_CONTENT_VERSION)
+    return execute_plain(SELECT_CONTENT_VERSION).scalar()
 
 
 class ContentCache(Generic[ValueT]):

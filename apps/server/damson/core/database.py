@@ -1,13 +1,13 @@
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from flask import Flask, Response, request
 from flask_sqlalchemy import SQLAlchemy
 from flask_sqlalchemy.session import Session
-from sqlalchemy import URL, DateTime, MetaData, Text, func, make_url
+from sqlalchemy import URL, CursorResult, DateTime, Executable, MetaData, Text, func, make_url
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
@@ -50,6 +50,16 @@ class CallbackSession(Session):
 
 
 db = SQLAlchemy(model_class=Base, session_options={"class_": CallbackSession, "expire_on_commit": False})
+
+
+def execute_plain(
+    statement: Executable, parameters: Mapping[str, object] | None = None
+) -> CursorResult[*tuple[Any, ...]]:
+    """Run `statement` in the session's transaction without the ORM: no autoflush, no model objects.
+
+    For the few statements that are built once and run on every request or report.
+    """
+    return db.session.connection().execute(statement, parameters)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

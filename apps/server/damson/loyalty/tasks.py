@@ -6,10 +6,10 @@ from damson.core.jobs import Schedule
 from damson.loyalty import rewards
 
 
-@shared_task(name="loyalty.expire_vouchers")
+@shared_task
 def expire_vouchers() -> None:
     rewards.expire_vouchers()
     db.session.commit()
 
 
-SCHEDULE: Schedule = {"loyalty.expire_vouchers": crontab(hour=0, minute=5)}
+SCHEDULE: Schedule = {"damson.loyalty.tasks.expire_vouchers": crontab(hour=0, minute=5)}

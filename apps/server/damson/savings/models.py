@@ -11,6 +11,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from damson.core.database import Base, UuidPrimaryKey
 from damson.savings.rules import RedemptionType
 
+# In the form of the API, with camelCase keys.
 JsonRows = Annotated[list[dict[str, Any]], mapped_column(JSON)]
 
 

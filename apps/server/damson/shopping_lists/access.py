@@ -2,11 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, bindparam, select
 
 from damson.core.database import db
 from damson.core.errors import ApiError, NotFoundError
 from damson.shopping_lists.models import ListMember, ShoppingList
+
+SELECT_MEMBER_ROLE = select(ListMember.role).filter_by(
+    list_id=bindparam("list_id"), user_id=bindparam("user_id")
+)
 
 
 def select_list_ids(user_id: UUID) -> Select[UUID]:
@@ -14,7 +18,7 @@ def select_list_ids(user_id: UUID) -> Select[UUID]:
 
 
 def is_member(list_id: UUID, user_id: UUID) -> bool:
-    return bool(db.session.scalar(select(exists(select_list_ids(user_id).filter_by(list_id=list_id)))))
+    return bool(db.session.scalar(SELECT_MEMBER_ROLE, {"list_id": list_id, "user_id": user_id}))
 
 
 def require_member(list_id: UUID, user_id: UUID) -> None:

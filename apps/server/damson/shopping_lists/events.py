@@ -3,13 +3,19 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam
 
-from damson.accounts.streams import publish_after_commit
+from damson.accounts.models import Session
+from damson.accounts.streams import SELECT_LIVE_SESSION_IDS, publish_after_commit
 from damson.core.clock import get_now
+from damson.core.database import db
 from damson.shopping_lists.models import ListMember, ShoppingList
 
 NAMESPACE_TEMPLATE = "/lists/{list_id}/stream"
+
+SELECT_MEMBER_SESSION_IDS = SELECT_LIVE_SESSION_IDS.where(
+    Session.user_id == ListMember.user_id, ListMember.list_id == bindparam("list_id")
+)
 
 
 def advance_revision(shopping_list: ShoppingList) -> int:
@@ -25,5 +31,5 @@ def record_list_change(shopping_list: ShoppingList) -> None:
 
 
 def publish_to_members(list_id: UUID, event: str, payload: Mapping[str, object] | None = None) -> None:
-    member_ids = select(ListMember.user_id).filter_by(list_id=list_id)
-    publish_after_commit(member_ids, NAMESPACE_TEMPLATE.format(list_id=list_id), event, payload)
+    session_ids = db.session.scalars(SELECT_MEMBER_SESSION_IDS, {"list_id": list_id, "now": get_now()})
+    publish_after_commit(session_ids, NAMESPACE_TEMPLATE.format(list_id=list_id), event, payload)

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Row, bindparam, select
 
 from damson.core.clock import get_now
-from damson.core.database import db
+from damson.core.database import db, execute_plain
 from damson.stores.models import Store
 from damson.till.models import TillKey
 
@@ -43,5 +43,5 @@ def list_keys() -> Sequence[Row[TillKey, str]]:
 
 
 def find_till(key: str) -> Till | None:
-    row = db.session.execute(SELECT_TILL, {"key_hash": hash_key(key)}).first()
+    row = execute_plain(SELECT_TILL, {"key_hash": hash_key(key)}).first()
     return Till(*row) if row else None

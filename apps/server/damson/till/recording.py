@@ -5,7 +5,7 @@ from collections.abc import Mapping
 import orjson
 from sqlalchemy import text
 
-from damson.core.database import db
+from damson.core.database import execute_plain
 from damson.loyalty.rules import PointsBalance, adjust_balance
 from damson.till.keys import Till
 from damson.till.pricing_types import PricedBasket
@@ -27,9 +27,10 @@ RECORD_BASKET = text("""
         SELECT input.* FROM input, till_transaction
         RETURNING id, user_id, store_name, scanned_at, reported_at, discounts
     ), discount AS (
-        SELECT receipt.id AS receipt_id, user_id, store_name, scanned_at, item.*
-        FROM receipt,
-             json_to_recordset(discounts) AS item(type text, source_id uuid, title text, amount_cents bigint)
+        SELECT receipt.id AS receipt_id, user_id, store_name, scanned_at,
+               type, title, "sourceId" AS source_id, "amountCents" AS amount_cents
+        FROM receipt, json_to_recordset(discounts)
+             AS item(type text, "sourceId" uuid, title text, "amountCents" bigint)
     ), redemption AS (
         INSERT INTO redemptions (receipt_id, user_id, store_id, store_name, scanned_at,
                                  type, title, saved_cents, coupon_id, offer_id)
@@ -97,4 +98,4 @@ def record_basket(
         "points": new_balance.points,
         "owed_points": new_balance.owed_points,
     }
-    return bool(db.session.scalar(RECORD_BASKET, parameters))
+    return bool(execute_plain(RECORD_BASKET, parameters).scalar())

@@ -1,6 +1,7 @@
 from typing import cast
 
 from apiflask import APIBlueprint, HTTPTokenAuth
+from flask import Response, jsonify
 
 from damson.core.clock import get_now
 from damson.core.database import db
@@ -8,7 +9,6 @@ from damson.till import service, voiding
 from damson.till.keys import Till, find_till
 from damson.till.models import TillTransaction
 from damson.till.pricing_types import BasketLine
-from damson.till.results import BasketResult
 from damson.till.schemas import TillBasket, TillResult, VoidRequest, VoidResult
 
 blueprint = APIBlueprint("till", __name__)
@@ -39,7 +39,7 @@ def convert_basket(body: TillBasket) -> service.Basket:
 @blueprint.auth_required(till_auth)
 @blueprint.input(TillBasket)
 @blueprint.output(TillResult)
-def quote_basket(json_data: TillBasket) -> BasketResult:
+def quote_basket(json_data: TillBasket) -> Response:
     """Price a basket without recording it
 
     Errors: 404 `customer_not_found`.
@@ -47,21 +47,21 @@ def quote_basket(json_data: TillBasket) -> BasketResult:
     result = service.quote_basket(get_till(), convert_basket(json_data), get_now())
     # Nothing was written, but a rollback would make psycopg discard its prepared statements.
     db.session.commit()
-    return result
+    return jsonify(result)
 
 
 @blueprint.post("/till/report")
 @blueprint.auth_required(till_auth)
 @blueprint.input(TillBasket)
 @blueprint.output(TillResult)
-def report_basket(json_data: TillBasket) -> BasketResult:
+def report_basket(json_data: TillBasket) -> Response:
     """Price and record a paid basket
 
     A repeated `tillTxnId` returns the first response and changes nothing. Errors: 404 `customer_not_found`.
     """
     result = service.report_basket(get_till(), convert_basket(json_data), get_now())
     db.session.commit()
-    return result
+    return jsonify(result)
 
 
 @blueprint.post("/till/void")

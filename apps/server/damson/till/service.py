@@ -18,7 +18,13 @@ from damson.till.models import TillTransaction
 from damson.till.pricing import price_basket
 from damson.till.pricing_types import BasketLine, PricedBasket, Promotions
 from damson.till.recording import record_basket
-from damson.till.results import BasketResult, build_result, describe_advance, restore_result
+from damson.till.results import (
+    BasketResult,
+    build_result,
+    convert_to_columns,
+    describe_advance,
+    restore_result,
+)
 from damson.till.shopper_state import ShopperState, get_shopper_id, read_shopper_state
 
 MAX_REPORT_DELAY = timedelta(days=7)
@@ -58,7 +64,7 @@ def _record_new_basket(till: Till, basket: Basket, now: datetime) -> BasketResul
     priced, state = _price_for_shopper(till, basket, user_id)
     result = build_result(basket.lines, priced)
     receipt_id = uuid4()
-    receipt = result | {
+    receipt = convert_to_columns(result) | {
         "id": receipt_id,
         "user_id": user_id,
         "store_name": till.store_name,
@@ -70,7 +76,7 @@ def _record_new_basket(till: Till, basket: Basket, now: datetime) -> BasketResul
     }
     if not record_basket(till, basket.till_txn_id, receipt, priced, state.balance):
         raise ApiError(409, "transaction_repeated", "tillTxnId has been reported before")
-    publish_receipt(user_id, receipt_id)
+    publish_receipt(state.session_ids, receipt_id)
     return result
 
 

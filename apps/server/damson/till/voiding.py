@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from damson.accounts.models import User
-from damson.accounts.streams import publish_receipt
+from damson.accounts.streams import list_live_session_ids, publish_receipt
 from damson.core.clock import get_now
 from damson.core.database import db
 from damson.core.errors import ApiError
@@ -56,17 +56,17 @@ def _reverse_receipt(receipt: Receipt) -> None:
     bonus_points = sum(
         reverse_campaign_credit(
             receipt.user_id,
-            UUID(credit["campaign_id"]),
+            UUID(credit["campaignId"]),
             campaign_type=credit["type"],
             goal=credit["goal"],
-            bonus_points=credit["bonus_points"],
+            bonus_points=credit["bonusPoints"],
         )
         for credit in receipt.campaigns + receipt.surplus_stamps
     )
     points = receipt.purchase_points + bonus_points
     deduct_points(receipt.user_id, points, "void", receipt.store_name, receipt.id)
-    publish_receipt(receipt.user_id, receipt.id)
+    publish_receipt(list_live_session_ids(receipt.user_id), receipt.id)
 
 
 def _list_source_ids(receipt: Receipt, discount_type: DiscountType) -> list[UUID]:
-    return [UUID(item["source_id"]) for item in receipt.discounts if item["type"] == discount_type]
+    return [UUID(item["sourceId"]) for item in receipt.discounts if item["type"] == discount_type]

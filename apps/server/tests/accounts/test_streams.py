@@ -5,7 +5,7 @@ from sqlalchemy import delete
 from sqlalchemy.exc import OperationalError
 
 from damson.accounts.models import Session
-from damson.accounts.streams import publish_receipt
+from damson.accounts.streams import list_live_session_ids, publish_receipt
 from damson.core.database import db
 
 RECEIPT_ID = uuid4()
@@ -20,7 +20,7 @@ def socket(open_socket, shopper):
 
 def commit_receipt(app, user_id):
     with app.app_context():
-        publish_receipt(user_id, RECEIPT_ID)
+        publish_receipt(list_live_session_ids(user_id), RECEIPT_ID)
         db.session.commit()
 
 
@@ -47,7 +47,7 @@ def test_receipt_of_a_shopper_without_sessions_is_not_broadcast(app, create_shop
 
 def test_rolled_back_event_is_not_sent(app, shopper, socket):
     with app.app_context():
-        publish_receipt(shopper.id, RECEIPT_ID)
+        publish_receipt(list_live_session_ids(shopper.id), RECEIPT_ID)
         db.session.rollback()
         db.session.commit()
 

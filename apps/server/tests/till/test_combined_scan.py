@@ -4,6 +4,7 @@ from decimal import Decimal
 
 import pytest
 
+from damson.till.schemas import TillResult
 from tests.support.content import build_campaign, build_coupon, build_offer, build_reward
 from tests.support.tills import (
     activate_coupon,
@@ -98,3 +99,9 @@ def test_discount_used_since_the_quote_is_named(till, shopper):
     till.report(shopper, *LINES)
     result = till.report(shopper, *LINES, appliedDiscountIds=[offer_id, *single_use_ids]).json
     assert (result["savedCents"], result["unrecordedDiscountIds"]) == (200, sorted(single_use_ids))
+
+
+def test_response_conforms_to_its_schema(till, shopper, add_row):
+    activate_coupon(shopper, add_row(build_coupon(min_spend=Decimal(40))))
+    result = till.report(shopper, *LINES).json
+    assert TillResult.model_validate(result).model_dump(mode="json", by_alias=True) == result
