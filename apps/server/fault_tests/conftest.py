@@ -16,12 +16,12 @@ from damson.recipes.models import Ingredient, Recipe
 from damson.stores.models import Store
 from dev_server.stack.processes import wait_until
 from dev_server.stack.production import run_production_stack
+from dev_server.stack.sockets import StreamSocket
 from fault_tests.support import api
 from fault_tests.support.mail_server import MailServer
 from fault_tests.support.proxy import TcpProxy
 from fault_tests.support.relay import PushRelay
 from tests.support.content import build_campaign, build_coupon, build_offer, build_reward
-from tests.support.sockets import StreamSocket
 
 LOG_LINES_ON_FAILURE = 10
 

@@ -23,9 +23,9 @@ from damson.core.rate_limits import limiter
 from damson.core.settings import Settings
 from damson.stores.models import Store
 from dev_server.databases import create_temporary_database
+from dev_server.stack.sockets import StreamSocket
 from tests.support.fakes import FakeClock, RecordingMailer
 from tests.support.shoppers import SignedInShopper, create_client
-from tests.support.sockets import StreamSocket
 from tests.support.tills import TillClient
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
