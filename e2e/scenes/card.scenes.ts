@@ -8,7 +8,15 @@ import type { ApiClient } from '../support/ApiClient';
 import { defineScenes } from '../support/scenes';
 
 async function putItem(api: ApiClient, listId: string, text: string): Promise<void> {
-  const edit = { text, quantity: null, ticked: false, deleted: false, updatedAt: new Date().toISOString() };
+  const edit = {
+    text,
+    quantity: null,
+    ticked: false,
+    deleted: false,
+    sourceType: 'manual',
+    sourceId: null,
+    updatedAt: new Date().toISOString(),
+  };
   await api.send('PUT', `/lists/${listId}/items/${randomUUID()}`, edit);
 }
 
