@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getRelativeDate } from '../../dev/mobile/api/dates';
 import { defineScenes, DERIVED_STATES } from '../support/scenes';
 
 const openRedemption = (page: Page) =>
@@ -24,6 +25,21 @@ defineScenes([
       await openRedemption(page);
       await page.getByRole('button', { name: /^Redeem for/ }).click();
     },
+  },
+  {
+    name: 'loyalty-past-vouchers',
+    async path({ page, api }) {
+      const [voucher] = (await api.get('/me/vouchers')).items;
+      const items = ['used', 'expired'].map((state) => ({
+        ...voucher,
+        id: state,
+        state,
+        validTo: getRelativeDate(-2),
+      }));
+      await page.route('**/me/vouchers', (route) => route.fulfill({ json: { items } }));
+      return '/loyalty';
+    },
+    interact: ({ page }) => page.getByText('Expired', { exact: true }).last().scrollIntoViewIfNeeded(),
   },
   { name: 'points-history', path: '/points', states: DERIVED_STATES },
 ]);
