@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
 import { t } from '@/i18n';
 import { spacing, TOUCH_TARGET } from '@/theme/layout';
 
+const SHORT_SCREEN_HEIGHT = 700;
+
 export function CardHeader({ leading, trailing }: { leading?: ReactNode; trailing?: ReactNode }) {
   const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  // The code and the coupons below it need the space more.
+  const hasSubtitle = !leading && !isLargeText && height >= SHORT_SCREEN_HEIGHT;
   return (
     <View>
       <View style={styles.row}>
@@ -17,8 +22,7 @@ export function CardHeader({ leading, trailing }: { leading?: ReactNode; trailin
         </Text>
         {trailing}
       </View>
-      {/* Large text would push the code off a small screen. */}
-      {!isLargeText && <Text color="onBrandMuted">{t('card.subtitle')}</Text>}
+      {hasSubtitle && <Text color="onBrandMuted">{t('card.subtitle')}</Text>}
     </View>
   );
 }

@@ -20,7 +20,7 @@ function ReceiptSummaryCard({ receipt }: { receipt: Receipt }) {
   const formatScanTime = useFormatScanTime();
   return (
     <Card style={styles.summary}>
-      <View>
+      <View style={styles.store}>
         <Text variant="subheading" align="center">
           {receipt.storeName}
         </Text>
@@ -99,7 +99,10 @@ export function ReceiptDetail({ receipt }: { receipt: Receipt }) {
       <ReceiptSummaryCard receipt={receipt} />
       {receipt.discounts.length > 0 && (
         <>
-          <SectionHeader title={t('savings.receipt.discounts')} isSubtle />
+          <SectionHeader
+            title={t(receipt.isVoided ? 'savings.receipt.voidedDiscounts' : 'savings.receipt.discounts')}
+            isSubtle
+          />
           <RowGroup>
             {receipt.discounts.map((discount) => (
               <DiscountRow key={discount.sourceId} discount={discount} />
@@ -107,7 +110,7 @@ export function ReceiptDetail({ receipt }: { receipt: Receipt }) {
           </RowGroup>
         </>
       )}
-      {receipt.unappliedCoupons.length > 0 && (
+      {!receipt.isVoided && receipt.unappliedCoupons.length > 0 && (
         <>
           <SectionHeader title={t('savings.unapplied.title')} isSubtle />
           <RowGroup>
@@ -130,6 +133,7 @@ export function ReceiptDetail({ receipt }: { receipt: Receipt }) {
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.sm },
+  store: { alignSelf: 'stretch' },
   prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   struck: { textDecorationLine: 'line-through' },
 });

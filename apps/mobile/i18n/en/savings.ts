@@ -34,6 +34,7 @@ export const savings = {
     untitledLine: 'Item {{productRef}}',
     ineligible: 'Not eligible for savings or points',
     discounts: 'Your savings',
+    voidedDiscounts: 'Savings taken back',
     subtotal: 'Before savings',
     saved: 'Offers and coupons',
     vouchers: 'Vouchers',
