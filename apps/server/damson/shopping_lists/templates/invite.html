@@ -61,7 +61,7 @@
         border-radius: 1rem;
         background: var(--primary-tint);
         color: var(--primary);
-        font-size: 2rem;
+        font-size: min(2rem, 8vw);
         font-weight: 700;
         letter-spacing: 0.12em;
         -webkit-user-select: all;
@@ -85,7 +85,7 @@
       <p>Add items together and see each other’s ticks as you shop.</p>
       <p class="code">{{ code }}</p>
       <a href="damson://join/{{ code }}">Open in Damson</a>
-      <p>No app yet? Install Damson, then join a list with this code. It works once, within 48 hours.</p>
+      <p>No app yet? Install Damson, then join a list with this code. It works once, within 48&nbsp;hours.</p>
     </main>
   </body>
 </html>
