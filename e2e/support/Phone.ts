@@ -46,7 +46,8 @@ export class Phone {
 
   async disableAirplaneMode(): Promise<void> {
     await this.page.context().setOffline(false);
-    await this.page.context().unroute(APP_URL_PATTERN, serveFromNode);
+    // `unroute` would not wait for a file that is still being served.
+    await this.page.context().unrouteAll({ behavior: 'wait' });
   }
 
   private recordProblems(): void {

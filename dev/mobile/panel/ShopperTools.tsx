@@ -39,7 +39,7 @@ export function ShopperTools({ onDone }: { onDone: () => void }) {
       <Row
         icon="cart-outline"
         title="Check out at the stub till"
-        subtitle="Scans this card with a basket of current offers and coupons"
+        subtitle="Reports a basket for this card. The Card tab shows the scan result."
         onPress={() => runTool(runCheckout)}
       />
       <Row

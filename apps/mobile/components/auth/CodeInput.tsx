@@ -11,7 +11,7 @@ import { CODE_LENGTH } from '@/utils/accountSchemas';
 interface CodeInputProps {
   value: string;
   isInvalid: boolean;
-  onChangeText(text: string): void;
+  onChangeText: (text: string) => void;
 }
 
 /** One real input covers the cells, so that autofill, pasting and screen readers see a single field. */

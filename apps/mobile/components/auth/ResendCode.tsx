@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 interface ResendCodeProps {
   resendAt: number;
   isPending: boolean;
-  onResend(): void;
+  onResend: () => void;
 }
 
 export function ResendCode({ resendAt, isPending, onResend }: ResendCodeProps) {

@@ -39,7 +39,9 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
       <Card style={styles.card}>
         {!isLargeText && <IconTile {...TILES[kind]} size={44} />}
         <View style={styles.content}>
-          <Text weight={isRead ? 'regular' : 'semibold'}>{title}</Text>
+          <Text weight={isRead ? 'regular' : 'semibold'} numberOfLines={3}>
+            {title}
+          </Text>
           <Text variant="footnote" color="muted">
             {body}
           </Text>

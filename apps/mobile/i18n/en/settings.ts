@@ -25,7 +25,7 @@ export const settings = {
     isSet: 'Change',
     setTitle: 'Set a password',
     changeTitle: 'Change password',
-    message: 'You can always sign in with an e-mailed code too. Saving signs you out on your other phones.',
+    message: 'Saving signs you out on your other phones. Signing in with a code still works.',
     currentLabel: 'Current password',
     currentHint: 'Forgot it? Sign out, choose “Use a password” and type a new one.',
     newLabel: 'New password',
