@@ -40,3 +40,25 @@ test('a long list mounts only the offers near the screen', async ({ page, staff 
   await expect.poll(() => titles.count()).toBeGreaterThan(4);
   expect(await titles.count()).toBeLessThan(40);
 });
+
+test('an offer added from its sheet can be moved to another list', async ({ page, staff }) => {
+  await page.goto(`/offers?offerId=${await staff.insertOffer()}`);
+
+  await page.getByRole('dialog').getByText('Add to list').click();
+  await page.getByRole('button', { name: 'Change', exact: true }).click();
+
+  await expect(page.getByRole('dialog').getByText('New list')).toBeVisible();
+});
+
+test('dragging a sheet down closes it', async ({ page, staff }) => {
+  await staff.insertOffer();
+  await page.goto('/offers');
+  await page.getByRole('button', { name: 'Sort by' }).click();
+
+  await page.getByRole('heading', { name: 'Sort offers' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 840, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
