@@ -57,7 +57,7 @@ function CouponSummary({ coupon }: { coupon: CouponView }) {
         placeholderIcon="ticket-outline"
         style={[styles.image, !isUsable && styles.faded]}
       />
-      <View>
+      <View style={styles.titles}>
         <Text role="heading" variant="largeTitle" color={textColor} align="center">
           {formatCouponValue(coupon)}
         </Text>
@@ -105,6 +105,7 @@ const useStyles = createStyles(({ colors }) => ({
   summary: { gap: spacing.md, padding: spacing.sm, paddingBottom: spacing.lg },
   image: { height: 128, padding: spacing.lg, borderRadius: radii.md, backgroundColor: colors.fill },
   faded: { opacity: 0.4 },
+  titles: { paddingHorizontal: spacing.sm },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
