@@ -45,7 +45,7 @@ test('an offer added from its sheet can be moved to another list', async ({ page
   await page.goto(`/offers?offerId=${await staff.insertOffer()}`);
 
   await page.getByRole('dialog').getByText('Add to list').click();
-  await page.getByRole('button', { name: 'Change', exact: true }).click();
+  await page.getByRole('button', { name: 'Change list' }).click();
 
   await expect(page.getByRole('dialog').getByText('New list')).toBeVisible();
 });

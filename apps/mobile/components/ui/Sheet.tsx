@@ -32,7 +32,7 @@ export function Sheet(props: SheetProps) {
         {/* On Android a modal is a separate window, which needs its own gesture root. */}
         <GestureHandlerRootView style={styles.root}>
           <SheetPanel {...lastOpenProps} isOpen={sheet.isOpen} onClose={props.onClose} />
-          <ToastHost />
+          {sheet.isOpen && <ToastHost />}
         </GestureHandlerRootView>
       </EnclosingSheetContext>
     </Modal>
