@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 
+import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -10,16 +11,15 @@ import { useProfile } from '@/hooks/account/useProfile';
 import { usePreferredStore } from '@/hooks/account/useStores';
 import { useNotifications } from '@/hooks/notifications/useNotifications';
 import { t } from '@/i18n';
-import { radii, spacing, TOUCH_TARGET } from '@/theme/layout';
+import { radii, spacing } from '@/theme/layout';
 
 export function HomeHeader() {
   const styles = useStyles();
   const router = useRouter();
   const { isLargeText } = useTheme();
-  const firstName = useProfile().data?.firstName;
+  const firstName = useProfile().data?.firstName ?? null;
   const store = usePreferredStore();
   const unreadCount = useNotifications().data?.unreadCount ?? 0;
-  const [initial] = firstName ?? '';
 
   const greeting = (
     <View style={styles.titles}>
@@ -39,18 +39,8 @@ export function HomeHeader() {
 
   return (
     <View style={styles.header}>
-      <Touchable
-        aria-label={t('home.settings')}
-        onPress={() => router.push('/settings')}
-        style={styles.avatar}
-      >
-        {initial ? (
-          <Text weight="semibold" color="primary">
-            {initial.toUpperCase()}
-          </Text>
-        ) : (
-          <Icon name="person-outline" color="primary" />
-        )}
+      <Touchable aria-label={t('home.settings')} onPress={() => router.push('/settings')}>
+        <Avatar firstName={firstName} />
       </Touchable>
       {!isLargeText && greeting}
       <View>
@@ -74,14 +64,6 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingTop: spacing.xs,
-  },
-  avatar: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.primaryTint,
   },
   titles: isLargeText ? { width: '100%' } : { flex: 1 },
   store: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },

@@ -24,7 +24,7 @@ export function ScreenHeader({ title, backFallback, actions }: ScreenHeaderProps
         <Text
           role="heading"
           variant={backFallback === undefined ? 'largeTitle' : 'heading'}
-          numberOfLines={2}
+          numberOfLines={actions === undefined ? 2 : 1}
           style={styles.title}
         >
           {title}
@@ -47,14 +47,16 @@ const useStyles = createStyles(({ isLargeText }) => ({
     paddingVertical: spacing.sm,
   },
   leading: {
+    minWidth: 0,
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   actions: {
+    marginLeft: 'auto',
     maxWidth: isLargeText ? '100%' : '60%',
     flexDirection: 'row',
     alignItems: 'center',
