@@ -90,6 +90,28 @@ test('a swipe to the left deletes the item', async ({ page, shopper }) => {
     .toMatchObject({ items: [{ text: 'Bread', ticked: false }] });
 });
 
+test('a swipe that is taken back changes nothing', async ({ page, shopper }) => {
+  await page.goto(await createList(shopper.api, ['Milk']));
+  await getItem(page, 'Milk').hover({ position: { x: 250, y: 20 } });
+  const { x, y } = await getItem(page, 'Milk').boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + 160, y + 20, { steps: SWIPE_STEP_COUNT });
+  await page.mouse.move(x + 200, y + 20, { steps: SWIPE_STEP_COUNT });
+  await page.mouse.up();
+
+  await expect(getItem(page, 'Milk')).toBeInViewport({ ratio: 1 });
+  await expect(getItem(page, 'Milk')).not.toBeChecked();
+});
+
+test('a keyboard can tick an item', async ({ page, shopper }) => {
+  await page.goto(await createList(shopper.api, ['Milk']));
+
+  await getItem(page, 'Milk').press('Enter');
+
+  await expect(getItem(page, 'Milk')).toBeChecked();
+});
+
 test('a double tap on the first row does not tick the second', async ({ page, shopper }) => {
   const listPath = await createList(shopper.api, ['Milk', 'Bread']);
   await page.goto(listPath);

@@ -20,3 +20,7 @@ export function truncateText(text: string, maxLength: number): string {
   const prefix = codePoints.slice(0, maxLength - 1).join('');
   return `${prefix.trimEnd()}…`;
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -49,7 +49,6 @@ export function InviteCode({ listName, invite }: InviteCodeProps) {
             variant="largeTitle"
             color="primary"
             selectable
-            testID="invite-code"
             accessibilityHint={Array.from(invite.code).join(' ')}
             style={styles.code}
           >

@@ -57,51 +57,56 @@ export const ListItemRow = memo(function ListItemRow({
 
   return (
     <SwipeToDelete itemId={id} onDelete={() => onDelete(id)}>
-      <View style={styles.row}>
-        <View style={styles.main}>
-          <Touchable
-            role="checkbox"
-            aria-checked={isTicked}
-            aria-label={labelParts.filter(Boolean).join(', ')}
-            accessibilityActions={[{ name: 'delete', label: t('lists.item.delete') }]}
-            onAccessibilityAction={() => onDelete(id)}
-            onPress={(event) => onToggle(id, event)}
-            style={styles.checkbox}
-          >
-            <CheckMark isChecked={isTicked} />
-            <View style={[styles.body, hasTags && styles.bodyAboveTags]}>
-              <View style={styles.texts}>
-                <Text color={isTicked ? 'muted' : 'text'} style={isTicked && styles.tickedText}>
-                  {text}
-                  {quantity ? <Text color="muted">{` ${quantity}`}</Text> : null}
-                </Text>
-                {note !== undefined && (
-                  <Text variant="caption" color="muted">
-                    {note}
+      {(isDisplaced) => (
+        <View style={styles.row}>
+          <View style={styles.main}>
+            <Touchable
+              role="checkbox"
+              aria-checked={isTicked}
+              aria-label={labelParts.filter(Boolean).join(', ')}
+              accessibilityActions={[{ name: 'delete', label: t('lists.item.delete') }]}
+              onAccessibilityAction={() => onDelete(id)}
+              onPress={(event) => {
+                // A press by keyboard has no `nativeEvent` in a browser.
+                if (!isDisplaced()) onToggle(id, event.nativeEvent?.pageY ?? 0);
+              }}
+              style={styles.checkbox}
+            >
+              <CheckMark isChecked={isTicked} />
+              <View style={[styles.body, hasTags && styles.bodyAboveTags]}>
+                <View style={styles.texts}>
+                  <Text color={isTicked ? 'muted' : 'text'} style={isTicked && styles.tickedText}>
+                    {text}
+                    {quantity ? <Text color="muted">{` ${quantity}`}</Text> : null}
+                  </Text>
+                  {note !== undefined && (
+                    <Text variant="caption" color="muted" numberOfLines={2}>
+                      {note}
+                    </Text>
+                  )}
+                </View>
+                {tickedByName !== undefined && (
+                  <Text variant="caption" color="muted" numberOfLines={1} style={styles.tickedBy}>
+                    {tickedByName}
                   </Text>
                 )}
               </View>
-              {tickedByName !== undefined && (
-                <Text variant="caption" color="muted" numberOfLines={1} style={styles.tickedBy}>
-                  {tickedByName}
-                </Text>
-              )}
-            </View>
-            <View style={styles.status}>{isUnsent && <UnsentMark />}</View>
-          </Touchable>
-          {hasTags && (
-            <View style={styles.tags}>
-              <MatchTags offer={offer} coupon={coupon} onOpenOffer={onOpenOffer} />
-            </View>
-          )}
+              <View style={styles.status}>{isUnsent && <UnsentMark />}</View>
+            </Touchable>
+            {hasTags && (
+              <View style={styles.tags}>
+                <MatchTags offer={offer} coupon={coupon} onOpenOffer={onOpenOffer} />
+              </View>
+            )}
+          </View>
+          <IconButton
+            icon="ellipsis-horizontal"
+            variant="plain"
+            label={t('lists.item.editLabel', { name: text })}
+            onPress={() => onEdit(id)}
+          />
         </View>
-        <IconButton
-          icon="ellipsis-horizontal"
-          variant="plain"
-          label={t('lists.item.editLabel', { name: text })}
-          onPress={() => onEdit(id)}
-        />
-      </View>
+      )}
     </SwipeToDelete>
   );
 });

@@ -15,6 +15,7 @@ import { useTickGuard } from '@/hooks/lists/useTickGuard';
 import { t } from '@/i18n';
 import type { ListItem } from '@/services/api/types';
 import type { ListItemView, ListView } from '@/services/sync/listOverlay';
+import { showToast } from '@/stores/toastStore';
 import { BORDER_WIDTH, GUTTER, radii, spacing } from '@/theme/layout';
 import { buildListRows, type ListRow } from '@/utils/listRows';
 import type { ParsedItem } from '@/utils/quantity';
@@ -63,8 +64,9 @@ export function ListItems({ list, addedCount, onRefresh }: ListItemsProps) {
   }
 
   function saveItem(itemId: string, changes: Partial<ParsedItem>) {
-    const currentItems = list.items.filter(({ id }) => id === itemId);
-    changeItems(list.id, currentItems, changes);
+    const item = list.items.find(({ id }) => id === itemId);
+    if (item) changeItems(list.id, [item], changes);
+    else showToast({ message: t('lists.item.deletedMeanwhile') });
   }
 
   function renderRow({ item: row }: { item: Row }) {
@@ -148,7 +150,7 @@ export function ListItems({ list, addedCount, onRefresh }: ListItemsProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   // The bottom padding lets the last row scroll clear of a toast.
-  content: { paddingHorizontal: GUTTER, paddingBottom: 88 },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: 88 },
   openHeader: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   tickedHeader: { paddingVertical: spacing.md },
   frame: {

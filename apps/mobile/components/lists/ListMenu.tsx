@@ -68,7 +68,7 @@ export function ListMenu({ list, isOpen, onClose, onRemoved }: ListMenuProps) {
     <>
       <Sheet isOpen={isOpen && dialog === null} title={list.name} onClose={onClose}>
         <RowGroup>
-          <Row icon="pencil-outline" title={t('lists.menu.rename')} onPress={() => setDialog('rename')} />
+          <Row icon="create-outline" title={t('lists.menu.rename')} onPress={() => setDialog('rename')} />
           <Row
             icon="people-outline"
             title={t('lists.menu.members')}

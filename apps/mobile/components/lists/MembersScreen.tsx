@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useIsOwner } from '@/hooks/lists/useIsOwner';
+import { useListStream } from '@/hooks/lists/useListStream';
 import { useRemoveMember } from '@/hooks/lists/useMembership';
 import { t } from '@/i18n';
 import { describeError } from '@/services/api/errorMessages';
@@ -30,6 +31,7 @@ export function MembersScreen({ list, resource }: ListScreenProps) {
   const removal = useRemoveMember(list.id);
   const [isSharing, setIsSharing] = useState(false);
   const [selectedMember, setSelectedMember] = useState<ListMember>();
+  useListStream(list);
   const selectedName = getMemberName(selectedMember);
   const max = LIST_LIMITS.memberCount;
   const count = list.members.length;

@@ -26,7 +26,8 @@ interface SwipeToDeleteProps {
   /** Resets the offset when a recycled list cell receives another item. */
   itemId: string;
   onDelete: () => void;
-  children: ReactNode;
+  /** `isDisplaced` lets the row ignore a press that ends a swipe or lands on it in motion. */
+  children: (isDisplaced: () => boolean) => ReactNode;
 }
 
 /** Deletes on a swipe to the left. The other direction is left to the iOS back gesture. */
@@ -65,7 +66,9 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
         </Text>
       </Animated.View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, contentStyle]}>
+          {children(() => offset.get() !== 0)}
+        </Animated.View>
       </GestureDetector>
     </View>
   );

@@ -17,6 +17,7 @@ import type { Recipe } from '@/services/api/types';
 import { showToast } from '@/stores/toastStore';
 import { buildNewList, createOpenItemCheck, getCapacityError, type TargetList } from '@/utils/listItems';
 import { buildRecipeItems } from '@/utils/recipeScaling';
+import { capitalizeText } from '@/utils/text';
 
 interface AddIngredientsSheetProps {
   recipe: Recipe;
@@ -110,7 +111,7 @@ export function AddIngredientsSheet({ recipe, servings, isOpen, onClose }: AddIn
             isOnList(text) ? (
               <Row
                 key={text}
-                title={text}
+                title={capitalizeText(text)}
                 subtitle={t('recipes.add.alreadyOpen')}
                 leading={<IconTile icon="checkmark" tone="neutral" size={24} isRound />}
               />
@@ -118,7 +119,7 @@ export function AddIngredientsSheet({ recipe, servings, isOpen, onClose }: AddIn
               <ChoiceRow
                 key={text}
                 role="checkbox"
-                title={text}
+                title={capitalizeText(text)}
                 value={quantity ?? undefined}
                 isChecked={!uncheckedTexts.includes(text)}
                 onPress={() => toggleItem(text)}

@@ -10,6 +10,7 @@ import type { Ingredient } from '@/services/api/types';
 import { spacing } from '@/theme/layout';
 import { findMatch } from '@/utils/matching';
 import { formatScaledQuantity } from '@/utils/recipeScaling';
+import { capitalizeText } from '@/utils/text';
 
 interface IngredientTableProps {
   ingredients: Ingredient[];
@@ -28,7 +29,7 @@ export function IngredientTable({ ingredients, factor }: IngredientTableProps) {
         return (
           <View key={position} accessible style={styles.row}>
             <View style={styles.name}>
-              <Text style={styles.nameText}>{ingredient.name}</Text>
+              <Text style={styles.nameText}>{capitalizeText(ingredient.name)}</Text>
               {offer && <Tag tone="danger" label={t('recipes.detail.onOffer')} />}
               {coupon && <Tag tone="savings" icon="ticket-outline" label={t('recipes.detail.coupon')} />}
             </View>

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -11,18 +12,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/ui/BackButton';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import type { Recipe } from '@/services/api/types';
 import { BORDER_WIDTH, GUTTER, spacing, TOUCH_TARGET } from '@/theme/layout';
 
 import { FavouriteButton } from './FavouriteButton';
 
 const IMAGE_ASPECT_RATIO = 1.5;
+const SCRIM_HEIGHT_RATIO = 2;
 const BAR_HEIGHT = TOUCH_TARGET + 2 * spacing.sm;
 
 /** Scrolls `children` below the recipe's picture. The top bar turns solid as the picture leaves. */
 export function RecipeHeroLayout({ recipe, children }: { recipe: Recipe; children: ReactNode }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const imageHeight = useWindowDimensions().width / IMAGE_ASPECT_RATIO;
   const scrollOffset = useSharedValue(0);
@@ -35,6 +38,11 @@ export function RecipeHeroLayout({ recipe, children }: { recipe: Recipe; childre
   return (
     <>
       <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+        {/* Keeps the status bar legible on any picture. */}
+        <LinearGradient
+          colors={[colors.background, `${colors.background}00`]}
+          style={[styles.scrim, { height: insets.top * SCRIM_HEIGHT_RATIO }]}
+        />
         <Animated.View style={[StyleSheet.absoluteFill, styles.barBackground, solidBarStyle]} />
         <BackButton fallback="/recipes" />
         <Animated.View aria-hidden style={[styles.barTitle, solidBarStyle]}>
@@ -74,6 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.background,
   },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.7 },
   barTitle: { flex: 1 },
   image: { backgroundColor: colors.fill },
 }));

@@ -1,5 +1,4 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
 
 import { t } from '@/i18n';
 import type { ListItem, ShoppingList } from '@/services/api/types';
@@ -9,7 +8,7 @@ import { useDeleteItems } from './useDeleteItems';
 import { useListActions } from './useListActions';
 
 export interface ItemHandlers {
-  onToggle: (itemId: string, event: GestureResponderEvent) => void;
+  onToggle: (itemId: string, pageY: number) => void;
   onEdit: (itemId: string) => void;
   onDelete: (itemId: string) => void;
 }
@@ -30,9 +29,9 @@ export function useItemHandlers(
   return useMemo(() => {
     const findItem = (itemId: string) => latestItems.current.find(({ id }) => id === itemId);
     return {
-      onToggle: (itemId, event) => {
+      onToggle: (itemId, pageY) => {
         const item = findItem(itemId);
-        if (!item || !acceptTap(item, event.nativeEvent.pageY)) return;
+        if (!item || !acceptTap(item, pageY)) return;
         changeItems(listId, [item], { ticked: !item.ticked });
         playSelectionHaptic();
       },

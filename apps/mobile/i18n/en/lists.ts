@@ -76,6 +76,7 @@ export const lists = {
     delete: 'Delete',
     deleteItem: 'Delete item',
     deleted: '{{name}} deleted',
+    deletedMeanwhile: 'Another member has just deleted that item.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'The item will stay as it was.',
     discard: 'Discard',
@@ -116,7 +117,7 @@ export const lists = {
   share: {
     action: 'Share',
     title: 'Share {{name}}',
-    message: 'Send this code to someone you shop with. You’ll both see every change as it happens.',
+    message: 'Send this code to someone you shop with.',
     validity: 'Works once, until {{time}}',
     send: 'Send invite',
     joined: '{{name}} has joined, so this code is used up.',

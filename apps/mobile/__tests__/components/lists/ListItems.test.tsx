@@ -145,6 +145,19 @@ describe('editing', () => {
     expect(await screen.findByText('Say what to buy.')).toBeOnTheScreen();
   });
 
+  test('says when a member has deleted the item meanwhile', async () => {
+    const [list] = api.data.lists;
+    act(() =>
+      emitStreamEvent(`/lists/${list.id}/stream`, 'item', { ...list.items[0], deleted: true, revision: 2 }),
+    );
+    await screen.findByText('Nothing on this list yet');
+
+    fireEvent.changeText(screen.getByLabelText('Item'), 'Oat milk');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Another member has just deleted that item.')).toBeOnTheScreen();
+  });
+
   test('asks before discarding typed text', async () => {
     fireEvent.changeText(screen.getByLabelText('Item'), 'Oat milk');
     await pressButton('Close');

@@ -66,7 +66,7 @@ describe('adding ingredients', () => {
   test('leaves out an unchecked ingredient', async () => {
     await openChecklist();
 
-    await userEvent.press(screen.getByRole('checkbox', { name: /basil/ }));
+    await userEvent.press(screen.getByRole('checkbox', { name: /Basil/ }));
     await pressButton('Add 1 item');
 
     await waitFor(() =>
