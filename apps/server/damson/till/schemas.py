@@ -15,9 +15,14 @@ MAX_QUANTITY = 100_000
 Reference = Annotated[Text, Field(min_length=1, max_length=100)]
 Quantity = Annotated[
     Decimal,
-    Field(ge=0, le=MAX_QUANTITY, decimal_places=3),
+    Field(ge=-MAX_QUANTITY, le=MAX_QUANTITY, decimal_places=3),
     WithJsonSchema(
-        {"type": "number", "minimum": 0, "maximum": MAX_QUANTITY, "description": "At most 3 decimals."}
+        {
+            "type": "number",
+            "minimum": -MAX_QUANTITY,
+            "maximum": MAX_QUANTITY,
+            "description": "At most 3 decimals. Only an ineligible line may be negative.",
+        }
     ),
 ]
 
@@ -34,9 +39,9 @@ class TillLine(Schema):
     is_eligible: StrictBool = Field(default=True, description="False for deposits, tobacco and gift cards.")
 
     @model_validator(mode="after")
-    def check_amount(self) -> Self:
-        if self.amount_cents < 0 and self.is_eligible:
-            raise ValueError("a negative amountCents requires isEligible: false")
+    def check_sign(self) -> Self:
+        if self.is_eligible and (self.amount_cents < 0 or self.quantity < 0):
+            raise ValueError("a negative amountCents or quantity requires isEligible: false")
         return self
 
 

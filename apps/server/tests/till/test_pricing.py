@@ -87,6 +87,15 @@ class TestCoupons:
         priced = price_lines([build_line(100)], coupons=[build_coupon("fixed", 1, "B", min_spend_cents=500)])
         assert get_reasons(priced) == {"coupon": "product_not_in_basket"}
 
+    @pytest.mark.parametrize(
+        ("min_spend_cents", "reason"), [(500, "min_spend_not_met"), (0, "product_not_in_basket")]
+    )
+    def test_basket_coupon_without_an_eligible_line(self, min_spend_cents, reason):
+        coupon = build_coupon("fixed", 1, min_spend_cents=min_spend_cents)
+        assert get_reasons(price_lines([build_line(900, is_eligible=False)], coupons=[coupon])) == {
+            "coupon": reason
+        }
+
     def test_second_product_coupon_gets_only_untouched_lines(self):
         coupons = [build_coupon("percent", 10, "AB", "small"), build_coupon("percent", 50, "A", "large")]
         priced = price_lines([build_line(1000), build_line(300, "B")], coupons=coupons)

@@ -55,7 +55,7 @@ def test_invalid_field_is_named(till, shopper, field, value):
 @pytest.mark.parametrize(
     ("field", "value"),
     [
-        ("quantity", -1),
+        ("quantity", -100_001),
         ("quantity", 0.0001),
         ("quantity", 100_000.001),
         ("quantity", True),
@@ -71,8 +71,13 @@ def test_invalid_line_field_is_named(till, shopper, field, value):
     assert get_invalid_fields(till.report(shopper, build_line(100) | {field: value})) == [f"lines.0.{field}"]
 
 
-def test_eligible_line_cannot_be_negative(till, shopper):
-    assert get_invalid_fields(till.report(shopper, build_line(-1))) == ["lines.0"]
+@pytest.mark.parametrize("line", [build_line(-1), build_line(1, quantity=-1)])
+def test_eligible_line_cannot_be_negative(till, shopper, line):
+    assert get_invalid_fields(till.report(shopper, line)) == ["lines.0"]
+
+
+def test_ineligible_line_may_have_a_negative_quantity(till, shopper):
+    assert till.quote(shopper, build_line(-100, quantity=-4, isEligible=False)).json["payableCents"] == -100
 
 
 def test_line_count_is_limited(till, shopper):
