@@ -51,7 +51,7 @@ def require_flat_array(column: str) -> CheckConstraint:
 
 
 class ContentVersion(Base):
-    """One row, whose `version` a trigger replaces on every write to offers, coupons or campaigns.
+    """One row, whose `version` a trigger replaces on every write to a table whose content is cached.
 
     It is random rather than a counter, so that no value recurs after a backup is restored.
     """

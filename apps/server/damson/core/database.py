@@ -1,14 +1,13 @@
 import logging
 from collections.abc import Callable, Mapping
 from datetime import datetime
-from typing import Annotated, Any
+from typing import Annotated, Any, cast
 from uuid import UUID
 
-from flask import Flask, Response, request
+from flask import Flask, current_app, has_request_context, request
 from flask_sqlalchemy import SQLAlchemy
 from flask_sqlalchemy.session import Session
-from sqlalchemy import URL, CursorResult, DateTime, Executable, MetaData, Text, func, make_url
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy import URL, CursorResult, DateTime, Engine, Executable, MetaData, Text, func, make_url
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from damson.core.settings import Settings
@@ -31,8 +30,17 @@ class Base(DeclarativeBase):
     registry = registry(metadata=metadata, type_annotation_map={datetime: DateTime(timezone=True), str: Text})
 
 
-class CallbackSession(Session):
+class RequestSession(Session):
     """Runs the callbacks of `run_after_commit` once the transaction is durable."""
+
+    def get_bind(self, *_args: object, **_options: object) -> Engine:
+        """A GET request only reads, so it runs without a transaction.
+
+        That saves the round trips of BEGIN and COMMIT. Each statement has its own snapshot either way.
+        """
+        if has_request_context() and request.method == "GET":
+            return cast(Engine, current_app.extensions["autocommit_engine"])
+        return db.engine
 
     def commit(self) -> None:
         callbacks = self.info.pop("after_commit", ())
@@ -49,7 +57,7 @@ class CallbackSession(Session):
         super().rollback()
 
 
-db = SQLAlchemy(model_class=Base, session_options={"class_": CallbackSession, "expire_on_commit": False})
+db = SQLAlchemy(model_class=Base, session_options={"class_": RequestSession, "expire_on_commit": False})
 
 
 def execute_plain(
@@ -67,16 +75,6 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     db.session.info.setdefault("after_commit", []).append(callback)
 
 
-def commit_read_request(response: Response) -> Response:
-    """End a successful GET with COMMIT, because psycopg discards its prepared statements on ROLLBACK."""
-    if request.method == "GET" and response.status_code < 400 and db.session.registry.has():
-        try:
-            db.session.commit()
-        except DBAPIError:
-            logger.exception("commit after a read failed; the response is complete")
-    return response
-
-
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -91,4 +89,5 @@ def init_database(app: Flask, settings: Settings) -> None:
         "connect_args": {"connect_timeout": 3, "tcp_user_timeout": 10_000, "options": "-c timezone=UTC"},
     }
     db.init_app(app)
-    app.after_request(commit_read_request)
+    with app.app_context():
+        app.extensions["autocommit_engine"] = db.engine.execution_options(isolation_level="AUTOCOMMIT")

@@ -1,23 +1,16 @@
 """The bodies of `GET /offers`, serialised and compressed once per content version."""
 
-import gzip
-import hashlib
 from datetime import date
-from typing import NamedTuple
 from uuid import UUID
 
 from damson.core.clock import get_today
+from damson.core.compressed_body import CompressedBody
 from damson.core.content import ContentCache, get_content_version
 from damson.offers.schemas import Offer
 from damson.offers.service import list_valid_offers
 
 # Stands for every store without an offer of its own, so that unknown ids cannot grow the cache.
 OTHER_STORES = UUID(int=0)
-
-
-class CompressedBody(NamedTuple):
-    gzip_bytes: bytes
-    etag: str
 
 
 class OfferListing:
@@ -40,9 +33,7 @@ class OfferListing:
         items = b",".join(
             item for store_ids, item in self._offers if not (store_id and store_ids) or store_id in store_ids
         )
-        body = b'{"items":[%b]}' % items
-        # The ETag depends on the body alone, so an edit for another store leaves it valid.
-        return CompressedBody(gzip.compress(body, compresslevel=6), hashlib.sha256(body).hexdigest()[:32])
+        return CompressedBody(b'{"items":[%b]}' % items)
 
 
 _listings = ContentCache(OfferListing, max_entries=2)

@@ -1,8 +1,13 @@
+from datetime import date
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from damson.accounts.authentication import get_shopper, shopper_auth
+from damson.core.clock import get_today
+from damson.core.compressed_body import NOT_MODIFIED_RESPONSE, CompressedBody
+from damson.core.content import ContentCache, get_content_version
 from damson.core.database import db
 from damson.recipes import service
 from damson.recipes.schemas import FavouriteCollection, RecipeCollection
@@ -10,12 +15,21 @@ from damson.recipes.schemas import FavouriteCollection, RecipeCollection
 blueprint = APIBlueprint("recipes", __name__)
 
 
+def build_recipes_body(_today: date) -> CompressedBody:
+    collection = RecipeCollection.model_validate({"items": service.get_recipes()})
+    return CompressedBody(collection.model_dump_json(by_alias=True).encode())
+
+
+_recipe_bodies = ContentCache(build_recipes_body, max_entries=1)
+
+
 @blueprint.get("/recipes")
 @blueprint.auth_required(shopper_auth)
 @blueprint.output(RecipeCollection)
-def list_recipes() -> dict[str, object]:
+@blueprint.doc(responses=NOT_MODIFIED_RESPONSE)
+def list_recipes() -> Response:
     """List the recipes by title, with their ingredients"""
-    return {"items": service.get_recipes()}
+    return _recipe_bodies.get(get_content_version(), get_today()).build_response()
 
 
 @blueprint.get("/me/favourites")

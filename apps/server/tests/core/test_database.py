@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import func, select
 
 from damson.core.database import db, run_after_commit
 
@@ -38,3 +39,11 @@ def test_failing_callback_does_not_stop_the_next():
     db.session.commit()
 
     assert events == ["callback"]
+
+
+@pytest.mark.parametrize(("method", "transaction_count"), [("GET", 2), ("POST", 1)])
+def test_only_a_get_request_runs_in_autocommit(app, shopper, method, transaction_count):
+    shopper.client.get("/me")
+    with app.test_request_context(method=method):
+        transaction_ids = {db.session.scalar(select(func.txid_current())) for _ in range(2)}
+    assert len(transaction_ids) == transaction_count

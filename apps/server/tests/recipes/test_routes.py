@@ -2,7 +2,7 @@ from decimal import Decimal
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, text
 from sqlalchemy.exc import IntegrityError
 
 from damson.recipes.models import Ingredient, Recipe
@@ -48,7 +48,7 @@ def test_recipe_is_listed_with_its_ingredients_by_position(shopper, create_recip
     ]
 
 
-def test_collection_takes_three_statements_for_any_number_of_recipes(
+def test_collection_takes_four_statements_for_any_number_of_recipes(
     shopper, create_recipe, record_statements
 ):
     for _ in range(4):
@@ -57,7 +57,19 @@ def test_collection_takes_three_statements_for_any_number_of_recipes(
     with record_statements() as statements:
         shopper.client.get("/recipes")
 
-    assert len(statements) == 3
+    assert len(statements) == 4
+
+
+@pytest.mark.parametrize(
+    "statement", ["UPDATE recipes SET title = 'Edited'", "UPDATE ingredients SET name = 'Edited'"]
+)
+def test_staff_edit_shows_on_the_next_request(shopper, recipe, add_row, database, statement):
+    add_row(Ingredient(recipe_id=recipe.id, position=1, name="salt"))
+    etag = shopper.client.get("/recipes").headers["ETag"]
+
+    database.execute(text(statement))
+
+    assert "Edited" in shopper.client.get("/recipes", headers={"If-None-Match": etag}).text
 
 
 @pytest.mark.parametrize(

@@ -147,6 +147,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("list_id", "user_id", name=op.f("pk_list_members")),
     )
     op.create_index(op.f("ix_list_members_user_id"), "list_members", ["user_id"], unique=False)
+    for table in ("recipes", "ingredients"):
+        op.execute(
+            "CREATE TRIGGER replace_content_version BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE "
+            f"ON {table} FOR EACH STATEMENT EXECUTE FUNCTION replace_content_version()"
+        )
 
 
 def downgrade() -> None:
