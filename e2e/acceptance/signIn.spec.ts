@@ -1,16 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { ApiClient } from '../support/ApiClient';
 import { expect, test } from '../support/fixtures';
-import { generateEmail, getSignInCode } from '../support/shoppers';
+import { generateEmail } from '../support/shoppers';
+import { enterEmailedCode, signInOnScreen } from '../support/signIn';
 
 const PASSWORD = 'ripe-plums-2027';
-
-async function enterEmailedCode(page: Page, api: ApiClient, email: string) {
-  await page.getByRole('button', { name: 'E-mail me a code' }).click();
-  await expect(page.getByLabel('6-digit code')).toBeVisible();
-  await page.getByLabel('6-digit code').fill(await getSignInCode(api, email));
-}
 
 async function submitPassword(page: Page, email: string) {
   await page.goto('/');
@@ -25,8 +19,7 @@ test('check 1: a new account has no savings, points or lists', async ({ api, cre
   const email = generateEmail();
   await page.goto('/');
 
-  await page.getByLabel('E-mail address').fill(email);
-  await enterEmailedCode(page, api, email);
+  await signInOnScreen(page, api, email);
   await page.getByRole('button', { name: 'Start saving' }).click();
 
   await expect(page.getByRole('button', { name: /^€\s0\.00 saved/ })).toBeVisible();
