@@ -10,6 +10,8 @@ from damson.core.adapters import DeliveryError, Email
 logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 10
+# On this port a connection starts with the TLS handshake instead of STARTTLS (RFC 8314).
+IMPLICIT_TLS_PORT = 465
 
 
 class SmtpSettings(BaseModel):
@@ -29,11 +31,19 @@ class VerifiedConnection(Connection):
         self.settings = settings
 
     def configure_host(self) -> smtplib.SMTP:
-        host = smtplib.SMTP(self.settings.mail_server, self.settings.mail_port, timeout=SMTP_TIMEOUT_SECONDS)
-        if self.settings.mail_use_tls:
-            host.starttls(context=ssl.create_default_context())
+        host = self._open_connection()
         if self.settings.mail_username and self.settings.mail_password:
             host.login(self.settings.mail_username, self.settings.mail_password.get_secret_value())
+        return host
+
+    def _open_connection(self) -> smtplib.SMTP:
+        address = (self.settings.mail_server, self.settings.mail_port)
+        if self.settings.mail_port == IMPLICIT_TLS_PORT:
+            context = ssl.create_default_context()
+            return smtplib.SMTP_SSL(*address, timeout=SMTP_TIMEOUT_SECONDS, context=context)
+        host = smtplib.SMTP(*address, timeout=SMTP_TIMEOUT_SECONDS)
+        if self.settings.mail_use_tls:
+            host.starttls(context=ssl.create_default_context())
         return host
 
 

@@ -26,22 +26,50 @@ class Handler:
         return self.recipient_reply
 
 
+def check_login(*arguments):
+    return AuthResult(success=arguments[-1] == (b"damson", b"secret"))
+
+
 @pytest.fixture
-def server(tmp_path, monkeypatch):
-    """Requires STARTTLS and a login. The client trusts its certificate."""
+def tls_context(tmp_path, monkeypatch):
+    """A server's context whose certificate the client trusts."""
     authority = trustme.CA()
     authority.cert_pem.write_to_path(tmp_path / "authority.pem")
     monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "authority.pem"))
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     authority.issue_cert(LOOPBACK_HOST).configure_cert(context)
+    return context
+
+
+@pytest.fixture
+def server(tls_context):
+    """Requires STARTTLS and a login."""
     controller = Controller(
         Handler(),
         hostname=LOOPBACK_HOST,
         port=find_free_port(),
-        tls_context=context,
+        tls_context=tls_context,
         require_starttls=True,
         auth_required=True,
-        authenticator=lambda *arguments: AuthResult(success=arguments[-1] == (b"damson", b"secret")),
+        authenticator=check_login,
+    )
+    controller.start()
+    yield controller
+    controller.stop()
+
+
+@pytest.fixture
+def implicit_tls_server(tls_context, monkeypatch):
+    port = find_free_port()
+    monkeypatch.setattr("damson.core.smtp.IMPLICIT_TLS_PORT", port)
+    controller = Controller(
+        Handler(),
+        hostname=LOOPBACK_HOST,
+        port=port,
+        ssl_context=tls_context,
+        # aiosmtpd counts only STARTTLS as encryption.
+        auth_require_tls=False,
+        authenticator=check_login,
     )
     controller.start()
     yield controller
@@ -69,7 +97,15 @@ def test_mail_is_sent_with_starttls_and_a_login(server):
     assert server.handler.recipients == [EMAIL.recipient]
 
 
-def test_untrusted_certificate_is_refused(server, monkeypatch):
+def test_mail_is_sent_over_implicit_tls(implicit_tls_server):
+    send_email(implicit_tls_server.port)
+
+    assert implicit_tls_server.handler.recipients == [EMAIL.recipient]
+
+
+@pytest.mark.parametrize("server_fixture", ["server", "implicit_tls_server"])
+def test_untrusted_certificate_is_refused(request, server_fixture, monkeypatch):
+    server = request.getfixturevalue(server_fixture)
     monkeypatch.delenv("SSL_CERT_FILE")
 
     with pytest.raises(DeliveryError, match="SSLCertVerificationError"):
