@@ -31,6 +31,8 @@ from damson.notifications.models import Notification, NotifiedSubject
 SHOPPERS_PER_BATCH = 2000
 EXPIRY_WARNING_PERIOD = timedelta(hours=48)
 MAX_NAMED_COUPONS = 3
+# A day and month identify no later date, and staff write 9999-12-31 for a campaign without an end.
+MAX_NAMED_END_DISTANCE = timedelta(days=364)
 
 
 def format_day(day: SQLColumnExpression[date]) -> ColumnElement[str]:
@@ -67,16 +69,17 @@ def announce_campaigns(is_recipient: ColumnElement[bool]) -> None:
         .join(Campaign, true())
         .where(is_recipient, Campaign.valid_from <= today, Campaign.valid_to >= today)
     )
-    body_template = case(
-        (Campaign.type == "stamps", "Collect stamps when you shop, until %s."),
-        else_="Earn bonus points when you shop, until %s.",
+    action = case((Campaign.type == "stamps", "Collect stamps"), else_="Earn bonus points")
+    latest_end = today + MAX_NAMED_END_DISTANCE
+    named_end = case(
+        (Campaign.valid_to <= latest_end, func.format(", until %s", format_day(Campaign.valid_to)))
     )
     rows = select(
         subjects.c.user_id,
         Campaign.title,
-        func.format(body_template, format_day(Campaign.valid_to)),
+        func.format("%s when you shop%s.", action, named_end),
         literal("/loyalty"),
-        compute_end_of_day(Campaign.valid_to),
+        compute_end_of_day(func.least(Campaign.valid_to, latest_end)),
     ).join_from(subjects, Campaign, Campaign.id == subjects.c.subject_id)
     insert_notifications("campaign_started", rows)
 

@@ -1,4 +1,5 @@
 from datetime import UTC, date, datetime
+from zoneinfo import ZoneInfo
 
 import pytest
 
@@ -29,6 +30,16 @@ def test_started_campaign_is_announced(subscriber, add_row, campaign_type, expec
     create_notifications()
 
     assert get_messages(subscriber) == [("Winter bonus", expected_body, "/loyalty")]
+
+
+def test_campaign_without_an_end_is_announced_without_a_date(app, settings, subscriber, add_row):
+    # West of Berlin, 9999-12-31 ends in the year 10000 in UTC, which Python cannot represent.
+    app.extensions["settings"] = settings.model_copy(update={"retailer_timezone": ZoneInfo("Europe/Lisbon")})
+    add_row(build_campaign(title="Stamp card", valid_to=date.max))
+
+    create_notifications()
+
+    assert get_messages(subscriber) == [("Stamp card", "Collect stamps when you shop.", "/loyalty")]
 
 
 @pytest.mark.parametrize("period", [{"valid_from": TOMORROW}, {"valid_to": date(2027, 1, 10)}])
