@@ -1,8 +1,9 @@
-"""Imports a CSV file with a fixed number of SQL statements, whatever its size."""
+"""Imports a CSV file with two SQL statements for each batch of rows."""
 
 from collections import defaultdict
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from itertools import islice
 from pathlib import Path
 from typing import cast
 from uuid import uuid4
@@ -19,8 +20,11 @@ from damson.content_import.validation import RecordKey, ValidRow, build_key, val
 from damson.core.database import db
 from damson.stores.models import Store
 
+# Bounds the memory that stored records and statement parameters take.
+ROWS_PER_BATCH = 5000
 
-@dataclass(frozen=True)
+
+@dataclass(frozen=True, slots=True)
 class ColumnChange:
     row_number: int
     column: str
@@ -52,9 +56,10 @@ def import_file(row_type: type[ContentRow], path: Path, *, is_dry_run: bool) -> 
     # Blocks other writers, so that two imports cannot both create one record. Readers are not blocked.
     db.session.execute(text(f"LOCK TABLE {table.name} IN SHARE ROW EXCLUSIVE MODE"))
     summary = ImportSummary(sheet.ignored_columns)
-    records = _select_changed_records(rows, _load_stored_records(row_type, table, rows), summary)
-    if records:
-        _upsert_records(table, records)
+    remaining_rows = iter(rows.items())
+    while batch := dict(islice(remaining_rows, ROWS_PER_BATCH)):
+        if records := _select_changed_records(batch, _load_stored_records(row_type, table, batch), summary):
+            _upsert_records(table, records)
     if not is_dry_run:
         images.store_images()
     return summary

@@ -4,6 +4,7 @@ import csv
 import difflib
 import io
 import re
+import sys
 import unicodedata
 from collections.abc import Collection, Iterable, Iterator
 from dataclasses import dataclass
@@ -130,7 +131,8 @@ def _iterate_records(text: str, header: _Header) -> Iterator[tuple[int, list[str
     """Yield the rows below `header`, with each run of whitespace in a cell reduced to one space."""
     for row_number, cells in _parse_records(io.StringIO(text, newline=""), header.delimiter, is_strict=True):
         if row_number > header.row_number:
-            yield row_number, [" ".join(cell.split()) for cell in cells]
+            # Interned, because dates, prices and categories repeat in most rows.
+            yield row_number, [sys.intern(" ".join(cell.split())) for cell in cells]
 
 
 def _parse_records(

@@ -13,7 +13,7 @@ from damson.content_import.spreadsheet import Sheet
 RecordKey = tuple[Hashable, ...]
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class ValidRow:
     row_number: int
     record: Record
@@ -22,7 +22,7 @@ class ValidRow:
 def build_key(row_type: type[ContentRow], record: Mapping[str, object]) -> RecordKey:
     """Return what identifies `record`. The order of an array's elements does not matter."""
     values = (record[column] for column in row_type.key_columns)
-    return tuple(frozenset(value) if isinstance(value, list) else value for value in values)
+    return tuple(tuple(sorted(value)) if isinstance(value, list) else value for value in values)
 
 
 def validate_rows(row_type: type[ContentRow], sheet: Sheet, context: RowContext) -> dict[RecordKey, ValidRow]:

@@ -223,13 +223,22 @@ def test_stores_sql_and_json_syntax_as_text(import_offers, load_offers):
     assert load_offers()[0].title == title
 
 
-def test_statement_count_does_not_grow_with_the_file(import_offers, record_statements):
+def test_statement_count_does_not_grow_within_a_batch(import_offers, record_statements):
     with record_statements() as small_file_statements:
         import_offers({})
     with record_statements() as large_file_statements:
         import_offers(*({"product_ref": f"P{index}"} for index in range(2000)))
 
     assert len(large_file_statements) == len(small_file_statements)
+
+
+def test_imports_the_rows_of_every_batch(import_offers, monkeypatch):
+    monkeypatch.setattr("damson.content_import.service.ROWS_PER_BATCH", 2)
+    import_offers({"product_ref": "2"}, {"product_ref": "3", "title": "Lemonade"})
+
+    result = import_offers(*({"product_ref": str(index)} for index in range(5)))
+
+    assert result.output.splitlines()[-1] == "offers: 3 created, 1 updated, 1 unchanged"
 
 
 def test_concurrent_imports_create_an_offer_once(app, tmp_path, load_offers):
