@@ -2,6 +2,9 @@
 
 import re
 
+import pytest
+from websocket import WebSocketBadStatusException
+
 from fault_tests.support import api
 
 
@@ -16,6 +19,13 @@ def test_oversized_chunked_body_is_413(server):
     response = api.http_client.post(f"{server.url}/auth/code/request", content=iter([b" " * 1024] * 1025))
 
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+
+
+def test_synchronous_worker_refuses_a_socket_instead_of_blocking_on_it(stack, owner, subscribe):
+    server = stack.start_api(worker_class="sync")
+
+    with pytest.raises(WebSocketBadStatusException, match="503"):
+        subscribe(server, "/me/stream", owner)
 
 
 def test_logs_hold_no_address_token_or_code(stack, server, mail_server, till_key, owner, list_id, subscribe):

@@ -2,6 +2,8 @@ from typing import cast
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
+from werkzeug.exceptions import ServiceUnavailable
+from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
 from damson.core.adapters import Adapters, get_adapters
 from damson.core.socket_manager import RedisSocketManager
@@ -21,6 +23,11 @@ def init_realtime(app: Flask, adapters: Adapters) -> SocketIO:
         # A socket authenticates with a token and never with a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
     )
+
+
+def refuse_sockets(app: Flask) -> None:
+    """Answer every WebSocket handshake with 503. One open socket would block a synchronous worker."""
+    app.wsgi_app = DispatcherMiddleware(app.wsgi_app, {"/socket.io": ServiceUnavailable()})  # type: ignore[method-assign]
 
 
 def get_socketio() -> SocketIO:

@@ -66,10 +66,14 @@ class ProductionStack:
             raise RuntimeError(f"flask {arguments} exited with {result.returncode}:\n{result.stderr}")
         return result.stdout
 
-    def start_api(self, worker_count: int = 1, application: str = "damson.wsgi:app") -> ApiServer:
+    def start_api(
+        self, worker_count: int = 1, application: str = "damson.wsgi:app", worker_class: str | None = None
+    ) -> ApiServer:
         address = f"{LOOPBACK_HOST}:{find_free_port()}"
         url = f"http://{address}"
         options = [f"--bind={address}", f"--workers={worker_count}", "--no-control-socket"]
+        if worker_class:
+            options.append(f"--worker-class={worker_class}")
         command = [sys.executable, "-m", "gunicorn", *options, application]
         return ApiServer(url, self._start_process("api", command, lambda: is_healthy(url)))
 
