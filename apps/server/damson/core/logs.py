@@ -9,7 +9,7 @@ import orjson
 import psycopg
 from flask import g, has_app_context
 
-# A safety net for the messages of libraries: e-mail addresses and URL credentials, JWTs, card codes,
+# Redacted from the messages of libraries: e-mail addresses and URL credentials, JWTs, card codes,
 # and the client address and request line that gunicorn reports for invalid HTTP.
 SENSITIVE_PATTERN = re.compile(r"[^\s'\"<(/]+@[^\s'\">),]+|eyJ[\w.-]+|MKG1:\w+|\bip=.*")
 
@@ -30,16 +30,24 @@ def describe_exception(error: BaseException) -> dict[str, object]:
     return description
 
 
+def build_message(record: logging.LogRecord, error: BaseException | None) -> str:
+    """Interpolate the arguments of `record`, except where one may be the text of `error`."""
+    if error is None:
+        return record.getMessage()
+    # Celery's report of a failed task names its arguments, and `exc` is the exception's text.
+    if isinstance(record.args, dict) and "exc" in record.args:
+        return str(record.msg) % (record.args | {"exc": type(error).__name__})
+    return str(record.msg)
+
+
 class JsonFormatter(logging.Formatter):
     def format(self, record: logging.LogRecord) -> str:
         error = record.exc_info[1] if record.exc_info else None
-        # Celery passes the exception's text as an argument, so such a message stays uninterpolated.
-        message = str(record.msg) if error else record.getMessage()
         entry = {
             "time": datetime.fromtimestamp(record.created, UTC),
             "level": record.levelname,
             "logger": record.name,
-            "message": SENSITIVE_PATTERN.sub("[redacted]", message),
+            "message": SENSITIVE_PATTERN.sub("[redacted]", build_message(record, error)),
             "request_id": g.get("request_id") if has_app_context() else None,
             **getattr(record, "fields", {}),
         }

@@ -7,6 +7,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import DataError
 
 from damson.core.logs import JsonFormatter
+from damson.loyalty.tasks import expire_vouchers
 from tests.support.sign_in import EMAIL, PASSWORD, SignInApi
 
 
@@ -60,6 +61,15 @@ def test_database_error_is_logged_without_its_parameters(database, log_output):
 
     assert "ABCD2345" not in log_output.getvalue()
     assert json.loads(log_output.getvalue())["exception"]["cause"]["sqlstate"] == "22P02"
+
+
+def test_failed_job_is_logged_by_name_without_the_exception_text(app, log_output, monkeypatch):
+    monkeypatch.setattr("damson.loyalty.rewards.expire_vouchers", lambda: int("ABCD2345"))
+
+    expire_vouchers.apply(task_id="1")
+
+    expected_message = "Task damson.loyalty.tasks.expire_vouchers[1] raised unexpected: ValueError"
+    assert json.loads(log_output.getvalue())["message"] == expected_message
 
 
 @pytest.mark.parametrize(
