@@ -1,4 +1,4 @@
-"""Removes rows that have served their purpose."""
+"""Deletes expired credentials and old notifications."""
 
 from datetime import timedelta
 

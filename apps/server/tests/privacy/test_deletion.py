@@ -1,11 +1,21 @@
-import pytest
-from sqlalchemy import inspect, select
+from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+from sqlalchemy import inspect, select, text
+
+from damson.accounts.models import SignInCode
+from damson.accounts.sign_in import sign_in_verified_address
+from damson.core.database import db
 from damson.savings.models import Redemption
+from dev_server.stack.processes import wait_until
 from tests.support.schema_scan import find_tables_containing
 from tests.support.shoppers import create_client
 from tests.support.sign_in import SignInApi
 from tests.support.tills import build_line, get_items
+
+COUNT_BLOCKED_CONNECTIONS = text(
+    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 @pytest.fixture
@@ -75,3 +85,16 @@ def test_address_can_start_a_new_empty_account(app, mailer, deleted_shopper):
     tokens = SignInApi(app, mailer).sign_in(deleted_shopper.email)
 
     assert create_client(app, tokens["accessToken"]).get("/me/savings").json["totalCents"] == 0
+
+
+def test_deletion_does_not_deadlock_with_a_sign_in(app, client, shopper, database):
+    client.post("/auth/code/request", json={"email": shopper.email})
+
+    with ThreadPoolExecutor() as executor, app.app_context():
+        db.session.get_one(SignInCode, shopper.email, with_for_update=True)
+        deletion = executor.submit(shopper.client.delete, "/me")
+        wait_until(lambda: database.scalar(COUNT_BLOCKED_CONNECTIONS), "the deletion waits for the code")
+        sign_in_verified_address(shopper.email, "a password hash")
+        db.session.commit()
+
+    assert deletion.result().status_code == 204
