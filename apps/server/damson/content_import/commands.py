@@ -5,7 +5,7 @@ from pathlib import Path
 
 import click
 from flask.cli import AppGroup
-from sqlalchemy.exc import DataError, IntegrityError
+from sqlalchemy.exc import DBAPIError
 
 from damson.content_import.errors import ImportRejectedError
 from damson.content_import.rows import ContentRow, CouponRow, OfferRow, StoreRow
@@ -30,7 +30,7 @@ def import_content(kind: str, file: Path, *, is_dry_run: bool) -> None:
     except ImportRejectedError as error:
         lines = _truncate_lines([str(problem) for problem in error.problems])
         raise click.ClickException("\n".join([f"nothing was imported from {file.name}", *lines])) from error
-    except (DataError, IntegrityError) as error:
+    except DBAPIError as error:
         raise click.ClickException(f"nothing was imported from {file.name}\n{error.orig}") from error
     if is_dry_run:
         db.session.rollback()
