@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from damson.core.content import require_not_blank
 from damson.core.database import Base, UuidPrimaryKey
 
 
@@ -11,7 +12,7 @@ class Ingredient(Base):
     __tablename__ = "ingredients"
     __table_args__ = (
         UniqueConstraint("recipe_id", "position"),
-        CheckConstraint("btrim(name) <> ''", name="name_not_blank"),
+        require_not_blank("name"),
         # The upper bound also rejects NaN and Infinity.
         CheckConstraint("amount > 0 AND amount < 1000000", name="amount_in_range"),
     )
@@ -27,7 +28,7 @@ class Ingredient(Base):
 class Recipe(Base):
     __tablename__ = "recipes"
     __table_args__ = (
-        CheckConstraint("btrim(title) <> ''", name="title_not_blank"),
+        require_not_blank("title"),
         CheckConstraint("occasion IN ('quick', 'everyday', 'special')", name="occasion_known"),
         CheckConstraint("minutes > 0", name="minutes_positive"),
         CheckConstraint("servings > 0", name="servings_positive"),

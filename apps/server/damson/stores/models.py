@@ -1,15 +1,12 @@
-from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from damson.core.content import require_not_blank
 from damson.core.database import Base, UuidPrimaryKey
 
 
 class Store(Base):
     __tablename__ = "stores"
-    __table_args__ = (
-        CheckConstraint("btrim(code) <> ''", name="code_not_blank"),
-        CheckConstraint("btrim(name) <> ''", name="name_not_blank"),
-    )
+    __table_args__ = (require_not_blank("code"), require_not_blank("name"))
 
     id: Mapped[UuidPrimaryKey]
     code: Mapped[str] = mapped_column(unique=True)

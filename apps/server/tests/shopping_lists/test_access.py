@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.lists import add_item, build_item_edit, create_list, get_items, put_item
+from tests.support.lists import add_item, build_item_edit, create_list, get_list_items, put_item
 
 LIST_REQUESTS = [
     ("GET", "", None),
@@ -53,4 +53,4 @@ def test_item_is_unreachable_through_another_list(unauthorized_shopper, owner, l
     )
 
     assert "Birthday cake" not in response.text
-    assert get_items(owner.client, list_id) == [item]
+    assert get_list_items(owner.client, list_id) == [item]

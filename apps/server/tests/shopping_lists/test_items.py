@@ -5,7 +5,7 @@ import pytest
 
 from damson.shopping_lists.models import ListItem
 from tests.support.concurrency import run_concurrently
-from tests.support.lists import add_item, add_member, change_item, create_list, get_items, put_item
+from tests.support.lists import add_item, add_member, change_item, create_list, get_list_items, put_item
 
 
 @pytest.fixture
@@ -39,21 +39,21 @@ def test_added_item_is_returned_and_listed(owner, list_id):
         "updatedAt": "2027-01-11T09:00:00Z",
         "revision": 2,
     }
-    assert get_items(owner.client, list_id) == [response.json]
+    assert get_list_items(owner.client, list_id) == [response.json]
 
 
 def test_repeated_edit_changes_nothing(owner, list_id):
     item = put_item(owner.client, list_id).json
 
     assert put_item(owner.client, list_id, item["id"]).json == item
-    assert get_items(owner.client, list_id) == [item]
+    assert get_list_items(owner.client, list_id) == [item]
 
 
 def test_items_are_ordered_by_edit_time_and_not_by_arrival(owner, list_id):
     add_item(owner.client, list_id, text="Eggs", minutes_ago=1)
     add_item(owner.client, list_id, text="Bread", minutes_ago=2)
 
-    assert [item["text"] for item in get_items(owner.client, list_id)] == ["Bread", "Eggs"]
+    assert [item["text"] for item in get_list_items(owner.client, list_id)] == ["Bread", "Eggs"]
 
 
 def test_later_offline_tick_keeps_a_partners_new_quantity(owner, member, list_id):
@@ -72,7 +72,7 @@ def test_items_ticked_and_cleared_offline_are_gone_for_both_members(owner, membe
         change_item(member.client, list_id, item_id, minutes_ago=20, ticked=True)
         change_item(member.client, list_id, item_id, minutes_ago=10, deleted=True)
 
-    assert get_items(owner.client, list_id) == get_items(member.client, list_id) == []
+    assert get_list_items(owner.client, list_id) == get_list_items(member.client, list_id) == []
 
 
 def test_deletion_followed_by_undo_leaves_one_unchanged_item(owner, list_id):
@@ -81,7 +81,7 @@ def test_deletion_followed_by_undo_leaves_one_unchanged_item(owner, list_id):
     change_item(owner.client, list_id, original["id"], minutes_ago=20, deleted=True)
     change_item(owner.client, list_id, original["id"], minutes_ago=10, deleted=False)
 
-    assert get_items(owner.client, list_id) == [
+    assert get_list_items(owner.client, list_id) == [
         original | {"updatedAt": "2027-01-11T09:50:00Z", "revision": 4}
     ]
 
@@ -128,7 +128,7 @@ def test_invalid_field_is_rejected(owner, list_id, field, value):
 def test_text_is_stored_as_typed(owner, list_id, text):
     add_item(owner.client, list_id, text=text)
 
-    assert get_items(owner.client, list_id)[0]["text"] == text
+    assert get_list_items(owner.client, list_id)[0]["text"] == text
 
 
 def test_blank_quantity_is_stored_as_null(owner, list_id):
@@ -141,7 +141,7 @@ def test_concurrent_adds_never_exceed_300_items(owner, member, list_id, fill_lis
     responses = run_concurrently(lambda client: put_item(client, list_id), [owner.client, member.client] * 8)
 
     assert [response.json.get("code") for response in responses].count("list_full") == 11
-    assert len(get_items(owner.client, list_id)) == 300
+    assert len(get_list_items(owner.client, list_id)) == 300
 
 
 def test_item_of_a_full_list_can_be_ticked(owner, list_id, fill_list):
@@ -192,6 +192,6 @@ def test_shuffled_repeated_and_concurrent_edits_give_the_same_list(owner, member
         put_item(list_id=list_id, **edit)
     run_concurrently(lambda edit: put_item(list_id=other_list_id, **edit), generator.sample(edits * 2, 24))
 
-    expected_items, items = (get_items(owner.client, row_id) for row_id in (list_id, other_list_id))
+    expected_items, items = (get_list_items(owner.client, row_id) for row_id in (list_id, other_list_id))
     assert expected_items
     assert [item | {"revision": 0} for item in items] == [item | {"revision": 0} for item in expected_items]

@@ -6,7 +6,7 @@ from sqlalchemy import delete, func, select
 from damson.accounts.models import User
 from damson.shopping_lists.models import DeletedList, ListInvite, ListItem, ShoppingList
 from tests.support.concurrency import run_concurrently
-from tests.support.lists import add_item, add_member, create_invite, create_list, get_items, join_list
+from tests.support.lists import add_item, add_member, create_invite, create_list, get_list_items, join_list
 
 
 def test_new_shopper_has_no_lists(shopper):
@@ -149,7 +149,7 @@ def test_deleting_a_user_keeps_their_items_on_other_lists_without_authorship(
 
     database.execute(delete(User).filter_by(id=member.id))
 
-    [item] = get_items(owner.client, list_id)
+    [item] = get_list_items(owner.client, list_id)
     assert (item["ticked"], item["tickedBy"], item["updatedBy"]) == (True, None, None)
 
 

@@ -35,7 +35,7 @@ def change_item(client, list_id, item_id, minutes_ago, **changes):
     return put_item(client, list_id, item_id, minutes_ago=minutes_ago, changedFields=list(changes), **changes)
 
 
-def get_items(client, list_id):
+def get_list_items(client, list_id):
     return client.get(f"/lists/{list_id}/items").json["items"]
 
 
