@@ -11,6 +11,7 @@ import type { ListInvite } from '@/services/api/types';
 import { showToast } from '@/stores/toastStore';
 import { radii, spacing } from '@/theme/layout';
 import { formatDateTime } from '@/utils/dates';
+import { resolveUrl } from '@/utils/urls';
 
 const PANEL_HEIGHT = 100;
 
@@ -26,7 +27,7 @@ export function InviteCode({ listName, invite }: InviteCodeProps) {
 
   function sendInvite() {
     if (!invite) return;
-    const url = invite.url.startsWith('/') ? apiUrl + invite.url : invite.url;
+    const url = resolveUrl(invite.url, apiUrl);
     adapters.sharing
       .shareText(t('lists.share.invitation', { name: listName, url, code: invite.code }))
       .catch(() => showToast({ message: t('lists.share.sendFailed') }));

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { durations } from '@/theme/layout';
+import { resolveUrl } from '@/utils/urls';
 
 import { Icon, type IconName } from './Icon';
 
@@ -34,7 +35,7 @@ export function RemoteImage({
         <Icon name={placeholderIcon} size={28} color="outline" />
       ) : (
         <Image
-          source={{ uri: url.startsWith('/') ? apiUrl + url : url }}
+          source={{ uri: resolveUrl(url, apiUrl) }}
           recyclingKey={url}
           contentFit={fit}
           transition={durations.short}

@@ -1,6 +1,7 @@
 import { buildList, buildOffer } from '@dev/api/builders';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/__tests__/support/actions';
 import { api } from '@/__tests__/support/api';
 import { buildItems, buildNumberedItems, getServerItems } from '@/__tests__/support/lists';
 import { renderWithServices } from '@/__tests__/support/render';
@@ -9,7 +10,6 @@ import { MoveOfferSheet } from '@/components/lists/MoveOfferSheet';
 import { RecentListCard } from '@/components/lists/RecentListCard';
 
 const offer = buildOffer({ title: 'Strawberries', savingCents: 150 });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 /** The last of `lists` must be the most recent one. */
 async function renderButton(lists) {

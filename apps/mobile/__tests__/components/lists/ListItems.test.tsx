@@ -1,6 +1,7 @@
 import { buildCoupon, buildList, buildOffer, buildRecipe } from '@dev/api/builders';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/__tests__/support/actions';
 import { api } from '@/__tests__/support/api';
 import { buildItems, buildNumberedItems, getServerItems, renderList } from '@/__tests__/support/lists';
 import { emitStreamEvent } from '@/__tests__/support/sockets';
@@ -11,7 +12,6 @@ const PUT_ITEM = 'PUT /lists/:id/items/:itemId';
 const renderItems = (...items) => renderList(buildList({ items: buildItems(items) }));
 const getItem = (text) => screen.getByRole('checkbox', { name: new RegExp(`^${text}(,|$)`) });
 const tapItem = (text, pageY = 0) => fireEvent.press(getItem(text), { nativeEvent: { pageY } });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const deleteItem = (text) =>
   fireEvent(getItem(text), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
 

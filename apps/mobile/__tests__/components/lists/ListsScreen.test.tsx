@@ -1,12 +1,11 @@
 import { buildList } from '@dev/api/builders';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/__tests__/support/actions';
 import { api } from '@/__tests__/support/api';
 import { buildItems } from '@/__tests__/support/lists';
 import { renderWithServices } from '@/__tests__/support/render';
 import { ListsScreen } from '@/components/lists/ListsScreen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderLists(...lists) {
   api.data.lists = lists;

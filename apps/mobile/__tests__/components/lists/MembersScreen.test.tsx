@@ -1,11 +1,10 @@
 import { buildList } from '@dev/api/builders';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/__tests__/support/actions';
 import { api } from '@/__tests__/support/api';
 import { renderList } from '@/__tests__/support/lists';
 import { MembersScreen } from '@/components/lists/MembersScreen';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderMembers(overrides = {}) {
   const list = buildList(overrides);

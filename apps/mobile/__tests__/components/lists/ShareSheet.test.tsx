@@ -1,7 +1,8 @@
 import { buildList } from '@dev/api/builders';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
+import { pressButton } from '@/__tests__/support/actions';
 import { api } from '@/__tests__/support/api';
 import { renderList } from '@/__tests__/support/lists';
 import { emitStreamEvent } from '@/__tests__/support/sockets';
@@ -9,7 +10,6 @@ import { emitStreamEvent } from '@/__tests__/support/sockets';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const CREATE_INVITE = 'POST /lists/:id/invites';
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const buildMember = (firstName) => ({ userId: firstName, firstName, role: 'member' });
 
 async function openInvite(list = buildList()) {

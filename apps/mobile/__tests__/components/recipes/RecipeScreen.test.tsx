@@ -2,14 +2,13 @@ import { buildList, buildOffer, buildRecipe } from '@dev/api/builders';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
+import { pressButton } from '@/__tests__/support/actions';
 import { api } from '@/__tests__/support/api';
 import { buildItems, buildNumberedItems, getServerItems } from '@/__tests__/support/lists';
 import { renderWithServices } from '@/__tests__/support/render';
 import { RecipeScreen } from '@/components/recipes/RecipeScreen';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderRecipe(recipe = buildRecipe()) {
   api.data.recipes = [recipe];

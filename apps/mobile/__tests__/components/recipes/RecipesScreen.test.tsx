@@ -1,6 +1,7 @@
 import { buildOffer, buildRecipe } from '@dev/api/builders';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/__tests__/support/actions';
 import { api } from '@/__tests__/support/api';
 import { renderWithServices } from '@/__tests__/support/render';
 import { RecipesScreen } from '@/components/recipes/RecipesScreen';
@@ -8,7 +9,6 @@ import { RecipesScreen } from '@/components/recipes/RecipesScreen';
 const spaghetti = buildRecipe({ title: 'Tomato spaghetti', occasion: 'quick' });
 const roast = buildRecipe({ title: 'Sunday roast', occasion: 'special', minutes: 90, ingredients: [] });
 
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 const getTitles = () =>
   screen.queryAllByText(/^(Tomato spaghetti|Sunday roast)$/).map((text) => text.props.children);
 
