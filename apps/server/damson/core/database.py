@@ -80,13 +80,20 @@ def build_engine_url(database_url: str) -> URL:
 
 
 def init_database(app: Flask, settings: Settings) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(settings.database_url)
+    url = build_engine_url(settings.database_url)
+    app.config["SQLALCHEMY_DATABASE_URI"] = url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": settings.database_pool_timeout_seconds,
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": 3, "tcp_user_timeout": 10_000, "options": "-c timezone=UTC"},
+        "connect_args": {
+            "connect_timeout": 3,
+            "tcp_user_timeout": 10_000,
+            # A cluster created in the C locale defaults to SQL_ASCII, for which psycopg returns bytes.
+            "client_encoding": "utf8",
+            "options": f"{url.query.get('options', '')} -c timezone=UTC",
+        },
     }
     db.init_app(app)
     with app.app_context():

@@ -1,7 +1,8 @@
 import pytest
-from sqlalchemy import func, select
+from flask import Flask
+from sqlalchemy import func, make_url, select, text
 
-from damson.core.database import db, run_after_commit
+from damson.core.database import db, init_database, run_after_commit
 
 
 @pytest.fixture(autouse=True)
@@ -47,3 +48,23 @@ def test_only_a_get_request_runs_in_autocommit(app, shopper, method, transaction
     with app.test_request_context(method=method):
         transaction_ids = {db.session.scalar(select(func.txid_current())) for _ in range(2)}
     assert len(transaction_ids) == transaction_count
+
+
+def query_with_url_options(settings, options, statement):
+    url = make_url(settings.database_url).update_query_dict({"options": options})
+    app = Flask(__name__)
+    database_url = url.render_as_string(hide_password=False)
+    init_database(app, settings.model_copy(update={"database_url": database_url}))
+    with app.app_context():
+        result = db.session.scalar(text(statement))
+        db.session.close()
+        db.engine.dispose()
+    return result
+
+
+def test_options_in_the_database_url_are_kept(settings):
+    assert query_with_url_options(settings, "-c search_path=damson", "SHOW search_path") == "damson"
+
+
+def test_text_is_decoded_whatever_the_default_client_encoding(settings):
+    assert query_with_url_options(settings, "-c client_encoding=SQL_ASCII", "SELECT text 'Käse'") == "Käse"
