@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { api } from '@/__tests__/support/api';
 import { renderApp } from '@/__tests__/support/render';
@@ -31,7 +31,8 @@ test('a rejected password is saved once the e-mailed code is verified', async ()
   await submitPassword('ripe-plums');
 
   await userEvent.press(await screen.findByRole('button', { name: 'E-mail me a code' }));
-  await userEvent.paste(await screen.findByLabelText('6-digit code'), '123456');
+  // The sign-in unmounts the field, so `userEvent` could not send its closing blur event.
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
 
   await waitFor(() => expect(api.data.password).toBe('ripe-plums'));
 });

@@ -9,7 +9,7 @@ test('an empty inbox offers to turn on reminders', async () => {
   await renderWithServices(<InboxScreen />);
 
   expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Reminders' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Reminders')).toBeOnTheScreen();
 });
 
 test('only unread notifications are marked as new', async () => {

@@ -26,7 +26,8 @@ async function renderWithConsentGiven() {
   return adapters;
 }
 
-const setSwitch = (value: boolean) => fireEvent(screen.getByRole('switch'), 'valueChange', value);
+// Testing Library's role query does not recognise Android's native switch.
+const setSwitch = (value: boolean) => fireEvent(screen.getByLabelText('Reminders'), 'valueChange', value);
 
 function returnToForeground() {
   act(() => focusManager.setFocused(false));
@@ -71,7 +72,7 @@ test('the permission is read again on a return to the foreground', async () => {
 
   returnToForeground();
 
-  expect(await screen.findByRole('switch')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Reminders')).toBeOnTheScreen();
 });
 
 test('consent and permission start both delivery routes', async () => {
