@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { GRID_GAP, GridCell } from '@/components/ui/GridCell';
 import { ResourceList } from '@/components/ui/ResourceList';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -11,12 +12,11 @@ import { useOffers } from '@/hooks/offers/useOffers';
 import type { OfferSearch } from '@/hooks/offers/useOfferSearch';
 import { t } from '@/i18n';
 import type { Offer } from '@/services/api/types';
-import { radii, spacing, TOUCH_TARGET } from '@/theme/layout';
+import { radii, TOUCH_TARGET } from '@/theme/layout';
 
 import { OfferCard } from './OfferCard';
 import { OfferFilters } from './OfferFilters';
 
-const CARD_GAP = spacing.md;
 const SKELETON_ROW_COUNT = 3;
 
 interface OfferGridProps {
@@ -37,18 +37,13 @@ export function OfferGrid({ search, selection, onChooseStore }: OfferGridProps) 
       data={search.results}
       numColumns={columnCount}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.cell,
-            columnCount > 1 && (index % columnCount === 0 ? styles.leftCell : styles.rightCell),
-          ]}
-        >
+        <GridCell index={index} columnCount={columnCount}>
           <OfferCard
             offer={item}
             isSelected={selection.isActive ? selection.offerIds.includes(item.id) : undefined}
             onPress={selection.isActive ? selection.toggleOffer : openOffer}
           />
-        </View>
+        </GridCell>
       )}
       ListHeaderComponent={<OfferFilters search={search} selection={selection} />}
       ListEmptyComponent={
@@ -92,9 +87,6 @@ function OfferGridSkeleton({ columnCount }: { columnCount: number }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, paddingBottom: CARD_GAP },
-  leftCell: { paddingRight: CARD_GAP / 2 },
-  rightCell: { paddingLeft: CARD_GAP / 2 },
-  skeletonRow: { flexDirection: 'row', gap: CARD_GAP },
+  skeletonRow: { flexDirection: 'row', gap: GRID_GAP },
   skeletonCard: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { GRID_GAP, GridCell } from '@/components/ui/GridCell';
 import { IconButton } from '@/components/ui/IconButton';
 import { ResourceList } from '@/components/ui/ResourceList';
 import { Screen } from '@/components/ui/Screen';
@@ -12,18 +13,16 @@ import { useFavouriteIds } from '@/hooks/recipes/useFavourites';
 import { useRecipes } from '@/hooks/recipes/useRecipes';
 import { NO_RECIPE_FILTER, useRecipeSearch } from '@/hooks/recipes/useRecipeSearch';
 import { t } from '@/i18n';
-import { radii, spacing, TOUCH_TARGET } from '@/theme/layout';
+import { radii, TOUCH_TARGET } from '@/theme/layout';
 
 import { RecipeCard } from './RecipeCard';
 import { RecipeGridHeader } from './RecipeGridHeader';
-
-const CARD_GAP = spacing.md;
 
 export function RecipesScreen() {
   const recipes = useRecipes();
   const search = useRecipeSearch(recipes.data);
   const hasFavourites = useFavouriteIds().size > 0;
-  const isGrid = !useTheme().isLargeText;
+  const columnCount = useTheme().isLargeText ? 1 : 2;
   const { isFavouritesOnly } = search.filter;
   const emptyReason = isFavouritesOnly && !hasFavourites ? 'noFavourites' : 'noResults';
 
@@ -45,11 +44,11 @@ export function RecipesScreen() {
       <ResourceList
         resource={recipes}
         data={search.results}
-        numColumns={isGrid ? 2 : 1}
+        numColumns={columnCount}
         renderItem={({ item, index }) => (
-          <View style={[styles.cell, isGrid && (index % 2 === 0 ? styles.leftCell : styles.rightCell)]}>
+          <GridCell index={index} columnCount={columnCount}>
             <RecipeCard recipe={item} />
-          </View>
+          </GridCell>
         )}
         ListHeaderComponent={<RecipeGridHeader {...search} />}
         ListEmptyComponent={
@@ -89,9 +88,6 @@ function RecipesSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, paddingBottom: CARD_GAP },
-  leftCell: { paddingRight: CARD_GAP / 2 },
-  rightCell: { paddingLeft: CARD_GAP / 2 },
-  skeletonRow: { flexDirection: 'row', gap: CARD_GAP },
+  skeletonRow: { flexDirection: 'row', gap: GRID_GAP },
   skeletonCard: { flex: 1 },
 });
