@@ -5,7 +5,7 @@ import { CheckMark } from '@/components/ui/CheckMark';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import type { ItemDetails } from '@/hooks/lists/useItemDetails';
 import type { ItemHandlers } from '@/hooks/lists/useItemHandlers';
 import { t } from '@/i18n';
@@ -47,6 +47,8 @@ export const ListItemRow = memo(function ListItemRow({
   onOpenOffer,
 }: ListItemRowProps) {
   const styles = useStyles();
+  // Large text would wrap between an amount and its unit.
+  const quantitySeparator = useTheme().isLargeText ? '\n' : ' ';
   const hasTags = offer !== null || coupon !== null;
   const labelParts = [
     formatItemLabel({ text, quantity }),
@@ -77,7 +79,7 @@ export const ListItemRow = memo(function ListItemRow({
                 <View style={styles.texts}>
                   <Text color={isTicked ? 'muted' : 'text'} style={isTicked && styles.tickedText}>
                     {text}
-                    {quantity ? <Text color="muted">{` ${quantity}`}</Text> : null}
+                    {quantity ? <Text color="muted">{quantitySeparator + quantity}</Text> : null}
                   </Text>
                   {note !== undefined && (
                     <Text variant="caption" color="muted" numberOfLines={2}>
