@@ -14,19 +14,21 @@ interface SheetProps extends SheetContent {
 
 /** To open a second sheet, render it inside this one, or close this one as it opens. */
 export function Sheet(props: SheetProps) {
-  const { sheet, isPresented } = useSheetPresentation(props.isOpen);
+  const { sheet, isStacked, isVisible, onDismiss } = useSheetPresentation(props.isOpen);
   // The caller usually clears its selection on close, so the exit shows the last open content.
   const [lastOpenProps, setLastOpenProps] = useState(props);
   if (props.isOpen && lastOpenProps !== props) setLastOpenProps(props);
-  if (!isPresented) return null;
+  if (!isStacked) return null;
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={lastOpenProps.title}
       onRequestClose={props.onClose}
+      onDismiss={onDismiss}
     >
       <EnclosingSheetContext value={sheet}>
         {/* On Android a modal is a separate window, which needs its own gesture root. */}

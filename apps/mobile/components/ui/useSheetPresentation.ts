@@ -1,10 +1,12 @@
 import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 
+import { useIsRouteFocused } from '@/hooks/useIsRouteFocused';
 import { pushSheet, removeSheet, selectTopSheetId, useSheetStore } from '@/stores/sheetStore';
 import { durations } from '@/theme/layout';
 
-/** iOS dismisses a modal asynchronously, and rejects a new one until it has finished. */
-const NATIVE_DISMISSAL_MS = 50;
+/** iOS sends no `onDismiss` for a modal that it never presented. */
+const DISMISSAL_TIMEOUT_MS = 500;
 
 /** The sheet that encloses a component; `id` is null outside any sheet. */
 export const EnclosingSheetContext = createContext<{ id: string | null; isOpen: boolean }>({
@@ -22,8 +24,10 @@ export function useSheetPresentation(isRequested: boolean) {
   const topSheetId = useSheetStore(selectTopSheetId);
   const isStacked = useSheetStore((state) => state.sheetIds.includes(id));
   const [hasExited, setHasExited] = useState(false);
-  const isOpen = isRequested && parent.isOpen;
-  if (hasExited && (isOpen || !isStacked)) setHasExited(false);
+  // Android destroys the modal of a covered screen, which would then block every other sheet and toast.
+  const isRouteFocused = useIsRouteFocused();
+  const isOpen = isRequested && parent.isOpen && isRouteFocused && !hasExited;
+  if (hasExited && !isStacked) setHasExited(false);
 
   useEffect(() => {
     if (isOpen && topSheetId === parent.id) pushSheet(id, parent.id);
@@ -31,16 +35,20 @@ export function useSheetPresentation(isRequested: boolean) {
 
   useEffect(() => {
     if (isOpen || topSheetId !== id) return;
-    const exitTimer = setTimeout(() => setHasExited(true), durations.medium);
-    const removalTimer = setTimeout(() => removeSheet(id), durations.medium + NATIVE_DISMISSAL_MS);
-    return () => {
-      clearTimeout(exitTimer);
-      clearTimeout(removalTimer);
-    };
+    // iOS dismisses a modal asynchronously, so there the sheet stays in the stack until `onDismiss`.
+    const finishExit = () => (Platform.OS === 'ios' ? setHasExited(true) : removeSheet(id));
+    const timer = setTimeout(finishExit, durations.medium);
+    return () => clearTimeout(timer);
   }, [id, isOpen, topSheetId]);
+
+  useEffect(() => {
+    if (!hasExited) return;
+    const timer = setTimeout(() => removeSheet(id), DISMISSAL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [hasExited, id]);
 
   useEffect(() => () => removeSheet(id), [id]);
 
   const sheet = useMemo(() => ({ id, isOpen }), [id, isOpen]);
-  return { sheet, isPresented: isStacked && !hasExited };
+  return { sheet, isStacked, isVisible: !hasExited, onDismiss: () => removeSheet(id) };
 }

@@ -1,14 +1,21 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ThemeProvider } from '@/contexts/ThemeContext';
+import { durations } from '@/theme/layout';
 
 const renderThemed = (element) => render(element, { wrapper: ThemeProvider });
-const finishExit = () => act(() => jest.advanceTimersByTime(300));
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
 const getTitles = () =>
   screen.queryAllByRole('heading', { hidden: true }).map((heading) => heading.props.children);
+
+function finishExit() {
+  advanceTime(durations.medium);
+  const hiddenModals = screen.UNSAFE_queryAllByType(Modal).filter((modal) => !modal.props.visible);
+  hiddenModals.forEach((modal) => act(() => modal.props.onDismiss()));
+}
 
 function Siblings({ openTitle }) {
   return ['First', 'Second'].map((title) => (
@@ -57,6 +64,30 @@ test('a sibling opens only after the previous sheet has gone', () => {
   expect(getTitles()).toEqual(['First']);
   finishExit();
   expect(getTitles()).toEqual(['Second']);
+});
+
+test('only iOS waits for the native dismissal before a sibling opens', () => {
+  renderThemed(<Siblings openTitle="First" />);
+  screen.rerender(<Siblings openTitle="Second" />);
+  advanceTime(durations.medium + 100);
+  expect(getTitles()).toEqual(Platform.OS === 'ios' ? [] : ['Second']);
+});
+
+test('a sibling opens even if the native dismissal is never reported', () => {
+  renderThemed(<Siblings openTitle="First" />);
+  screen.rerender(<Siblings openTitle="Second" />);
+  advanceTime(durations.medium);
+  advanceTime(1_000);
+  expect(getTitles()).toEqual(['Second']);
+});
+
+test('a sheet reopened during its native dismissal opens again', () => {
+  renderThemed(<Siblings openTitle="First" />);
+  screen.rerender(<Siblings openTitle={null} />);
+  advanceTime(durations.medium);
+  screen.rerender(<Siblings openTitle="First" />);
+  finishExit();
+  expect(getTitles()).toEqual(['First']);
 });
 
 test('a sheet reopened during its exit stays open', () => {
