@@ -2,7 +2,9 @@ import { io } from 'socket.io-client';
 
 import type { ListItem } from '@/services/api/types';
 
-const POLL_INTERVAL_MS = 5_000;
+const DISCONNECTED_POLL_INTERVAL_MS = 5_000;
+/** An event is lost if a server worker dies between its commit and its publish. */
+const CONNECTED_POLL_INTERVAL_MS = 60_000;
 
 /** What a screen does to stay current with one of the server's streams. */
 export interface StreamSubscription {
@@ -26,37 +28,31 @@ export function createStreamOpener(apiUrl: string, getAccessToken: () => string 
     let pollTimer: ReturnType<typeof setInterval> | undefined;
     let pendingRefetchCount = 0;
 
-    function catchUp(): void {
+    function startRefetch(): void {
       pendingRefetchCount += 1;
       void refetch().finally(() => (pendingRefetchCount -= 1));
     }
 
-    function startPolling(): void {
-      catchUp();
-      pollTimer ??= setInterval(() => {
-        if (pendingRefetchCount === 0) catchUp();
-        socket.connect();
-      }, POLL_INTERVAL_MS);
-    }
-
-    function stopPolling(): void {
+    function restartPolling(intervalMs: number): void {
+      startRefetch();
       clearInterval(pollTimer);
-      pollTimer = undefined;
+      pollTimer = setInterval(() => {
+        if (pendingRefetchCount === 0) startRefetch();
+        // Does nothing while the socket is connected.
+        socket.connect();
+      }, intervalMs);
     }
 
-    socket.on('connect', () => {
-      stopPolling();
-      catchUp();
-    });
-    socket.on('disconnect', startPolling);
+    socket.on('connect', () => restartPolling(CONNECTED_POLL_INTERVAL_MS));
+    socket.on('disconnect', () => restartPolling(DISCONNECTED_POLL_INTERVAL_MS));
     socket.on('item', (item: ListItem) => onItem?.(item));
-    socket.on('list', catchUp);
-    socket.on('receipt', catchUp);
-    startPolling();
+    socket.on('list', startRefetch);
+    socket.on('receipt', startRefetch);
+    restartPolling(DISCONNECTED_POLL_INTERVAL_MS);
 
     return () => {
       socket.off();
-      stopPolling();
+      clearInterval(pollTimer);
       socket.disconnect();
     };
   };
