@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Api } from '@/services/api';
 import { hasErrorStatus, isPermanentRejection } from '@/services/api/errors';
@@ -11,6 +11,13 @@ import type { Write } from '@/stores/writeQueueStore';
 /** A repeated removal answers 404, which is the state that the shopper asked for. */
 function ignoreNotFound(error: unknown): void {
   if (!hasErrorStatus(error, 404)) throw error;
+}
+
+/** The resource whose outdated copy can make the server reject `write`. */
+function getSourceQueryKey(write: Write): QueryKey {
+  if (write.kind === 'activateCoupon') return queryKeys.coupons;
+  if (write.kind === 'setFavourite') return queryKeys.recipes;
+  return write.kind === 'updateProfile' ? queryKeys.stores : queryKeys.lists;
 }
 
 /** Returns the function that sends one write and puts the server's answer into the cache. */
@@ -56,8 +63,9 @@ export function createWriteSender(api: Api, queryClient: QueryClient): (write: W
     try {
       await sendAndCache(write);
     } catch (error) {
-      // The write was made on data that is out of date.
-      if (isPermanentRejection(error)) void queryClient.invalidateQueries({}, { cancelRefetch: false });
+      if (isPermanentRejection(error)) {
+        void queryClient.invalidateQueries({ queryKey: getSourceQueryKey(write) }, { cancelRefetch: false });
+      }
       throw error;
     }
   };

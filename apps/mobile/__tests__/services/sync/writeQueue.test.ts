@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { api } from '@/__tests__/support/api';
 import { getQueuedWrites, launchServices, launchSignedIn } from '@/__tests__/support/services';
+import { queryKeys } from '@/services/cache/queryKeys';
 import { createListActions } from '@/services/sync/listActions';
 import { getRetryDelay, MAX_QUEUED_WRITES } from '@/services/sync/writeQueue';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -60,6 +61,15 @@ test('a rejected write does not block the next one', async () => {
   actions.addItems('deleted-list', [{ text: 'Tea', quantity: null }]);
   actions.addItems(list.id, [MILK]);
   await waitFor(() => expect(getServerTexts()).toEqual(['Milk']));
+});
+
+test('a rejected list write invalidates the lists and no other resource', async () => {
+  const { actions, queryClient } = await launchWithActions();
+  const keys = [queryKeys.lists, queryKeys.offers(null)];
+  keys.forEach((queryKey) => queryClient.setQueryData(queryKey, []));
+  actions.addItems('deleted-list', [MILK]);
+  await waitForEmptyQueue();
+  expect(keys.map((queryKey) => queryClient.getQueryState(queryKey).isInvalidated)).toEqual([true, false]);
 });
 
 test('deleting a list that is already gone is not a rejection', async () => {
