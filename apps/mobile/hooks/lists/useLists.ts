@@ -2,11 +2,14 @@ import memoizeOne from 'memoize-one';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useResource, type Resource } from '@/hooks/resource';
+import type { ShoppingList } from '@/services/api/types';
 import { fetchMergedLists } from '@/services/cache/listCache';
 import { queryKeys } from '@/services/cache/queryKeys';
 import { applyListWrites, type ListView } from '@/services/sync/listOverlay';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useWriteQueueStore } from '@/stores/writeQueueStore';
+
+const NO_LISTS: ShoppingList[] = [];
 
 // Memoised outside React, so that a tap costs one pass however many components show a list.
 const createListViews = memoizeOne(applyListWrites);
@@ -23,5 +26,7 @@ export function useLists(): Resource<ListView[]> {
     refetchOnReconnect: 'always',
     refetchOnWindowFocus: 'always',
   });
-  return { ...lists, data: lists.data && userId ? createListViews(lists.data, writes, userId) : undefined };
+  // A list that is created before the first fetch has succeeded must show too.
+  const serverLists = lists.data ?? (writes.some(({ kind }) => kind === 'createList') ? NO_LISTS : undefined);
+  return { ...lists, data: serverLists && userId ? createListViews(serverLists, writes, userId) : undefined };
 }
