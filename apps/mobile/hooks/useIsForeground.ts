@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+const subscribeToFocus = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
 const isForeground = (): boolean => focusManager.isFocused();
 
 /** `monitorConnection` keeps React Query's focus in step with the app's state. */
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, isForeground);
+  return useSyncExternalStore(subscribeToFocus, isForeground);
 }

@@ -18,6 +18,9 @@ export function monitorConnection(apiUrl: string, send: SendRequest, onResume: (
     send({ method: 'HEAD', url: '/health' }).catch(() => setOffline(true));
   }
 
+  // iOS mounts the whole app when it launches it for the background task, and sends no `change` event.
+  focusManager.setFocused(AppState.currentState !== 'background');
+
   // NetInfo's own probe would go to Google by default, and would repeat ours.
   NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityShouldRun: () => false });
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
