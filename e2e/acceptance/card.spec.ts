@@ -29,7 +29,7 @@ test('a screenshot of Card in dark mode decodes to the QR payload', async ({ pag
 test('the whole code fits a small phone with doubled text', async ({ page, shopper }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/card');
-  await page.evaluate('preferencesStore.getState().setTextScale(2)');
+  await page.evaluate(() => window.preferencesStore.setState({ textScale: 2 }));
 
   await expect.poll(() => scanScreen(page)).toBe(shopper.qrPayload);
 });

@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import { usePreferencesStore } from '@/stores/preferencesStore';
+import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
 
 import { ChoiceSheetRow } from './ChoiceSheetRow';
 
@@ -20,7 +20,7 @@ export function AppearanceRow() {
       title={t('settings.appearance.title')}
       options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearance.${value}`) }))}
       value={preferences.appearance}
-      onChange={(appearance) => preferences.setAppearance(appearance)}
+      onChange={(appearance) => updatePreferences({ appearance })}
     />
   );
 }
@@ -34,7 +34,7 @@ export function TextSizeRow() {
       message={t('settings.textSize.message')}
       options={TEXT_SIZES.map(({ name, scale }) => ({ value: scale, label: t(`settings.textSize.${name}`) }))}
       value={preferences.textScale}
-      onChange={(textScale) => preferences.setTextScale(textScale)}
+      onChange={(textScale) => updatePreferences({ textScale })}
     />
   );
 }
