@@ -57,6 +57,7 @@ export function EditItemSheet({ item, onSave, onDelete, onClose }: EditItemSheet
           name="text"
           label={t('lists.item.textLabel')}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('quantity')}
         />
         <FormField
