@@ -1,5 +1,7 @@
 import type { Coupon } from '@/services/api/types';
 
+import { compareStrings } from './text';
+
 const FEATURED_COUPON_COUNT = 3;
 
 export function isCouponUsable({ state }: Coupon): boolean {
@@ -12,7 +14,7 @@ export function isCouponUsable({ state }: Coupon): boolean {
  */
 export function sortCoupons<T extends Coupon>(coupons: T[]): T[] {
   const byExpiry = [...coupons].sort(
-    (a, b) => a.validTo.localeCompare(b.validTo) || a.id.localeCompare(b.id),
+    (a, b) => compareStrings(a.validTo, b.validTo) || compareStrings(a.id, b.id),
   );
   return [
     ...byExpiry.filter(isCouponUsable),

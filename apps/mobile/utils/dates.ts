@@ -21,25 +21,22 @@ const MONTH_NAMES = [
   'December',
 ];
 
-// Constructing a formatter is slow on Hermes, and lists call this once per row.
-const dateFormatters = new Map<string | undefined, Intl.DateTimeFormat>();
-
-function getDateFormatter(timezone: string | undefined): Intl.DateTimeFormat {
-  const formatter =
-    dateFormatters.get(timezone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone: timezone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-  dateFormatters.set(timezone, formatter);
-  return formatter;
+/** Keeps one formatter per timezone: constructing one is slow on Hermes, and lists format every row. */
+function createInstantFormatter(options: Intl.DateTimeFormatOptions) {
+  const formatters = new Map<string | undefined, Intl.DateTimeFormat>();
+  return (instant: Instant, timeZone: string | undefined): string => {
+    const formatter = formatters.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { ...options, timeZone });
+    formatters.set(timeZone, formatter);
+    return formatter.format(new Date(instant));
+  };
 }
+
+const formatNumericDate = createInstantFormatter({ year: 'numeric', month: '2-digit', day: '2-digit' });
+const formatNumericTime = createInstantFormatter({ hour: '2-digit', minute: '2-digit' });
 
 /** Returns the calendar date of `instant` in the IANA `timezone` (default: the phone's). */
 export function getDateInTimezone(instant: Instant, timezone?: string): string {
-  return getDateFormatter(timezone).format(new Date(instant)).split('/').reverse().join('-');
+  return formatNumericDate(instant, timezone).split('/').reverse().join('-');
 }
 
 /** Counts the days from `startDate` to `endDate`; negative when `endDate` is earlier. */
@@ -83,11 +80,7 @@ export function formatDateRange(startDate: string, endDate: string): string {
 
 /** Formats an instant as `09:05` in the IANA `timezone` (default: the phone's). */
 export function formatTime(instant: Instant, timezone?: string): string {
-  return new Date(instant).toLocaleTimeString('en-GB', {
-    timeZone: timezone,
-    hour: '2-digit',
-    minute: '2-digit',
-  });
+  return formatNumericTime(instant, timezone);
 }
 
 /** Formats an instant as `17 Jan, 09:05` in the IANA `timezone` (default: the phone's). */

@@ -1,7 +1,7 @@
 import type { Coupon, ListItem, Offer, ReceiptLine } from '@/services/api/types';
 
 import { isCouponUsable } from './couponOrder';
-import { normalizeText } from './text';
+import { compareStrings, normalizeText } from './text';
 
 interface Promotion {
   title: string;
@@ -62,7 +62,7 @@ function groupByKeys<T>(values: T[], getKeys: (value: T) => string[]): Map<strin
 /** Indexes current `offers`. Each group is ordered by unit price, lowest first. */
 export function buildOfferIndex(offers: Offer[]): OfferIndex {
   const sortedOffers = [...offers].sort(
-    (a, b) => a.offerPriceCents / a.unitSize - b.offerPriceCents / b.unitSize || (a.id < b.id ? -1 : 1),
+    (a, b) => a.offerPriceCents / a.unitSize - b.offerPriceCents / b.unitSize || compareStrings(a.id, b.id),
   );
   return {
     byId: new Map(offers.map((offer) => [offer.id, offer])),
@@ -104,7 +104,8 @@ export function findMatch(index: MatchIndex, { text, sourceType, sourceId }: Mat
     .filter(isCouponUsable)
     .sort(
       (a, b) =>
-        getPackSaving(index, b, offer) - getPackSaving(index, a, offer) || a.validTo.localeCompare(b.validTo),
+        getPackSaving(index, b, offer) - getPackSaving(index, a, offer) ||
+        compareStrings(a.validTo, b.validTo),
     );
   return { offer, coupon };
 }

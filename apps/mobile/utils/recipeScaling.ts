@@ -1,6 +1,7 @@
 import type { Ingredient, Recipe } from '@/services/api/types';
 
 import { LIST_LIMITS } from './listLimits';
+import { formatNumber } from './numbers';
 import type { ParsedItem } from './quantity';
 import { normalizeText, truncateText } from './text';
 
@@ -40,7 +41,7 @@ function inflectUnit(unit: string, amount: number): string {
 }
 
 function formatMeasure({ amount, unit }: Measure): string {
-  const formattedAmount = amount.toLocaleString('en-GB', { maximumFractionDigits: 3 });
+  const formattedAmount = formatNumber(amount);
   return unit ? `${formattedAmount} ${inflectUnit(unit, amount)}` : formattedAmount;
 }
 

@@ -8,6 +8,12 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/** Orders ids and ISO dates. `localeCompare` would construct a native collator for each pair on Hermes. */
+export function compareStrings(a: string, b: string): number {
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
+}
+
 /** Counts code points, as the server's limits do. `String.length` counts an emoji twice. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;

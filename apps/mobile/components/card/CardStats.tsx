@@ -10,6 +10,7 @@ import { usePoints } from '@/hooks/loyalty/useLoyalty';
 import { t } from '@/i18n';
 import type { ColorName } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
+import { formatNumber } from '@/utils/numbers';
 
 interface StatProps {
   icon: IconName;
@@ -23,7 +24,7 @@ interface StatProps {
 function Stat({ icon, iconColor, count, label, href }: StatProps) {
   const styles = useStyles();
   const router = useRouter();
-  const value = count?.toLocaleString('en-GB') ?? '–';
+  const value = count === undefined ? '–' : formatNumber(count);
   return (
     <Touchable aria-label={`${value} ${label}`} onPress={() => router.navigate(href)} style={styles.stat}>
       <View style={styles.value}>

@@ -7,8 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { t } from '@/i18n';
 import { BORDER_WIDTH, radii, spacing, TOUCH_TARGET } from '@/theme/layout';
-
-import { formatPointCount } from './formatPoints';
+import { formatNumber } from '@/utils/numbers';
 
 interface BalanceCardProps {
   balance: number;
@@ -23,7 +22,7 @@ export function BalanceCard({ balance, onOpenHistory }: BalanceCardProps) {
       <View style={styles.summary}>
         <View style={styles.texts}>
           <Text variant="display">
-            {formatPointCount(balance)}{' '}
+            {formatNumber(balance)}{' '}
             <Text variant="subheading" weight="medium" style={styles.unit}>
               {t('loyalty.balance.unit', { count: balance })}
             </Text>

@@ -11,8 +11,9 @@ import type { Campaign } from '@/services/api/types';
 import { spacing } from '@/theme/layout';
 import { formatShortDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
+import { formatNumber } from '@/utils/numbers';
 
-import { formatPointCount, formatPoints } from './formatPoints';
+import { formatPoints } from './formatPoints';
 import { ProgressBar } from './ProgressBar';
 import { MAX_STAMP_COUNT, StampRow } from './StampRow';
 
@@ -41,8 +42,7 @@ interface CampaignCardProps {
 export function CampaignCard({ campaign, onPress }: CampaignCardProps) {
   const styles = useStyles();
   const { title, type, goal, count, imageUrl, isCompleted } = campaign;
-  const progress =
-    goal === null ? formatPointCount(count) : `${formatPointCount(count)}/${formatPointCount(goal)}`;
+  const progress = goal === null ? formatNumber(count) : `${formatNumber(count)}/${formatNumber(goal)}`;
   const unit = t(`loyalty.campaign.${type}Unit`);
   const Progress = type === 'stamps' && goal !== null && goal <= MAX_STAMP_COUNT ? StampRow : ProgressBar;
 

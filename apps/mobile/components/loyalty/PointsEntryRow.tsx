@@ -9,8 +9,7 @@ import { t } from '@/i18n';
 import type { PointsEntry } from '@/services/api/types';
 import { BORDER_WIDTH, radii } from '@/theme/layout';
 import { formatFullDate, getDateInTimezone } from '@/utils/dates';
-
-import { formatPointCount } from './formatPoints';
+import { formatNumber } from '@/utils/numbers';
 
 const REASON_ICONS: Record<PointsEntry['reason'], IconName> = {
   purchase: 'basket-outline',
@@ -37,7 +36,7 @@ export function PointsEntryRow({
   const isCredit = delta > 0;
   const reasonLabel = t(`loyalty.history.reasons.${reason}`);
   const date = formatFullDate(getDateInTimezone(createdAt));
-  const amount = `${isCredit ? '+' : '−'}${formatPointCount(Math.abs(delta))}`;
+  const amount = `${isCredit ? '+' : '−'}${formatNumber(Math.abs(delta))}`;
 
   return (
     <View accessible style={[styles.row, isFirst && styles.first, isLast && styles.last]}>

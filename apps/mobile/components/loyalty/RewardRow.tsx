@@ -2,8 +2,9 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/i18n';
 import type { Reward } from '@/services/api/types';
+import { formatNumber } from '@/utils/numbers';
 
-import { formatPointCount, formatPoints } from './formatPoints';
+import { formatPoints } from './formatPoints';
 import { RewardTile } from './RewardTile';
 
 interface RewardRowProps {
@@ -37,7 +38,7 @@ export function RewardRow({ reward, balance, onRedeem }: RewardRowProps) {
     >
       <Text variant="footnote" color="muted">
         {shortfall > 0
-          ? t('loyalty.rewards.costAndShortfall', { cost, shortfall: formatPointCount(shortfall) })
+          ? t('loyalty.rewards.costAndShortfall', { cost, shortfall: formatNumber(shortfall) })
           : cost}
       </Text>
     </RewardTile>

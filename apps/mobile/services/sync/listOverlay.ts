@@ -1,5 +1,6 @@
 import type { ListItem, ShoppingList } from '@/services/api/types';
 import type { PutItemWrite, Write } from '@/stores/writeQueueStore';
+import { compareStrings } from '@/utils/text';
 
 export interface ListItemView extends ListItem {
   /** Set while the item has an edit in the write queue. */
@@ -49,7 +50,7 @@ function applyItemWrites(list: ListView, writes: Write[], userId: string): ListV
   const items = [...itemsById.values()]
     .filter((item) => !item.deleted)
     .map((item) => ({ item, createdTime: Date.parse(item.createdAt) }))
-    .sort((a, b) => a.createdTime - b.createdTime || (a.item.id < b.item.id ? -1 : 1))
+    .sort((a, b) => a.createdTime - b.createdTime || compareStrings(a.item.id, b.item.id))
     .map(({ item }) => item);
   return { ...list, updatedAt, items };
 }
