@@ -101,3 +101,17 @@ test('data whose latest refetch failed is still saved', async () => {
   await saveData(services, queryKeys.monthlySavings, [{ month: '2027-01', savedCents: 0 }], 'savedCents');
   expect(await relaunchAndRead(queryKeys.totalSavings)).toBe(2340);
 });
+
+test('a save that is still scheduled at sign-out stores nothing personal', async () => {
+  const { queryClient, session } = await launchSignedIn();
+  jest.useFakeTimers();
+  // The second save waits for the first.
+  queryClient.setQueryData(queryKeys.lists, [buildList({ name: 'Weekly' })]);
+  queryClient.setQueryData(queryKeys.lists, [buildList({ name: 'Party' })]);
+
+  await session.eraseLocalData();
+  await jest.advanceTimersByTimeAsync(100);
+  jest.useRealTimers();
+
+  expect(await readStorageText()).not.toMatch(/Weekly|Party/);
+});
