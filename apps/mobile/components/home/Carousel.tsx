@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { SnapRow } from '@/components/ui/SnapRow';
 import { useTheme } from '@/contexts/ThemeContext';
 import { GUTTER, spacing } from '@/theme/layout';
 
-const CARD_GAP = spacing.md;
 /** How much of the next card shows beyond the gutter, to signal that the row scrolls. */
 const MIN_PREVIEW_WIDTH = spacing.md;
 
@@ -21,25 +21,5 @@ export function Carousel({ cardWidth, children }: CarouselProps) {
   if (isLargeText || children.length === 1) {
     return children.map((card) => <View key={card.key}>{card}</View>);
   }
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      snapToInterval={width + CARD_GAP}
-      decelerationRate="fast"
-      style={styles.carousel}
-      contentContainerStyle={styles.cards}
-    >
-      {children.map((card) => (
-        <View key={card.key} style={{ width }}>
-          {card}
-        </View>
-      ))}
-    </ScrollView>
-  );
+  return <SnapRow cardWidth={width}>{children}</SnapRow>;
 }
-
-const styles = StyleSheet.create({
-  carousel: { flexGrow: 0, marginHorizontal: -GUTTER },
-  cards: { gap: CARD_GAP, paddingHorizontal: GUTTER },
-});

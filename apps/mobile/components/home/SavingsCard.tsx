@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useRouter } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 
 import { formatPoints } from '@/components/loyalty/formatPoints';
+import { BrandCard } from '@/components/ui/BrandCard';
 import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,7 @@ import { useProfile } from '@/hooks/account/useProfile';
 import { usePoints, useRewards } from '@/hooks/loyalty/useLoyalty';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
-import { BORDER_WIDTH, radii, spacing } from '@/theme/layout';
+import { BORDER_WIDTH, spacing } from '@/theme/layout';
 import { countDaysBetween, formatMonthName, getDateInTimezone } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
@@ -32,19 +32,14 @@ function describePeriod(startDate: string, today: string): string {
 export function SavingsCard({ savedCents }: { savedCents: number }) {
   const styles = useStyles();
   const router = useRouter();
-  const { colors, fontScale } = useTheme();
+  const { fontScale } = useTheme();
   const hasIllustration = useWindowDimensions().width / fontScale >= ILLUSTRATION_MIN_WIDTH;
   const profile = useProfile().data;
   const today = useToday();
   const amount = formatMoney(savedCents);
 
   return (
-    <LinearGradient
-      colors={[colors.brandGradientStart, colors.brandGradientEnd]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <BrandCard style={styles.card}>
       <Touchable
         aria-label={t('home.savingsLabel', { amount })}
         onPress={() => router.push('/savings')}
@@ -72,7 +67,7 @@ export function SavingsCard({ savedCents }: { savedCents: number }) {
         {hasIllustration && <Illustration name="shopping-bags" size={88} />}
       </Touchable>
       <PointsRow />
-    </LinearGradient>
+    </BrandCard>
   );
 }
 
@@ -102,7 +97,7 @@ function PointsRow() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { borderRadius: radii.xl, paddingHorizontal: 20 },
+  card: { paddingHorizontal: 20 },
   savings: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.lg },
   savingsText: { flex: 1 },
   // A nested line height would replace the amount's on Android.
