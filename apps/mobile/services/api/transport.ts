@@ -39,7 +39,9 @@ export function createTransport(apiUrl: string): SendRequest {
     }
     recordOutcome(true);
     const serverTime = Number(response.headers['server-time']);
-    if (serverTime) recordServerTime(serverTime, Date.now() - sentAt);
+    // The system's HTTP cache replays a revalidated response, and may keep its original `Server-Time`.
+    const isCacheable = 'etag' in response.headers;
+    if (serverTime && !isCacheable) recordServerTime(serverTime, Date.now() - sentAt);
     return response.data;
   };
 }

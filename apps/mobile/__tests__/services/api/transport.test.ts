@@ -1,5 +1,8 @@
-import { api } from '@/__tests__/support/api';
+import { http, HttpResponse } from 'msw';
+
+import { api, server } from '@/__tests__/support/api';
 import { createTransport } from '@/services/api/transport';
+import { useClockStore } from '@/stores/clockStore';
 import { setOffline, useConnectionStore } from '@/stores/connectionStore';
 
 const checkHealth = () => createTransport(api.url)({ url: '/health' });
@@ -30,4 +33,14 @@ test('a failure holds no token', async () => {
     (cause) => cause,
   );
   expect(JSON.stringify(error)).not.toContain('secret-token');
+});
+
+test.each([
+  [{}, true],
+  [{ ETag: '"1"' }, false],
+])('a response with the headers %j corrects the clock: %s', async (extraHeaders, expected) => {
+  const headers = { 'Server-Time': String(Date.now() - 86_400_000), ...extraHeaders };
+  server.use(http.get(`${api.url}/health`, () => new HttpResponse(null, { headers }), { once: true }));
+  await checkHealth();
+  expect(useClockStore.getState().offsetMs < 0).toBe(expected);
 });
