@@ -69,8 +69,7 @@ export const OfferCard = memo(function OfferCard({ offer, isSelected, onPress }:
       </Touchable>
       {!isSelectable && (
         <View style={styles.addButton}>
-          {/* The key resets the button's state when FlashList recycles the cell. */}
-          <AddToListButton key={offer.id} offer={offer} variant="icon" />
+          <AddToListButton offer={offer} variant="icon" />
         </View>
       )}
     </Card>
