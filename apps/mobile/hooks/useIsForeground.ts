@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 const subscribeToFocus = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
 const isForeground = (): boolean => focusManager.isFocused();
 
-/** `monitorConnection` keeps React Query's focus in step with the app's state. */
+/** `monitorConnection` synchronises React Query's focus with the app's state. */
 export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToFocus, isForeground);
 }

@@ -7,7 +7,7 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** iOS passes through `inactive` on its way out, and ignores brightness changes once in the background. */
+/** iOS reports `inactive` before `background`, and ignores brightness changes in the background. */
 function isAppActive(): boolean {
   return AppState.currentState !== 'inactive' && AppState.currentState !== 'background';
 }

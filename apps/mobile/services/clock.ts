@@ -1,6 +1,6 @@
 import { useClockStore } from '@/stores/clockStore';
 
-/** A slower response says too little about when the server stamped it. */
+/** The timestamp of a slower response is too imprecise to correct the clock. */
 const MAX_ROUND_TRIP_MS = 2_000;
 /** Smaller differences are network jitter, and not worth a write to storage. */
 const OFFSET_TOLERANCE_MS = 250;
@@ -16,7 +16,7 @@ export function recordServerTime(serverTime: number, roundTripMs: number): void 
   const deviationMs = Math.abs(serverTime - getServerTime());
   if (roundTripMs > MAX_ROUND_TRIP_MS || deviationMs <= roundTripMs + OFFSET_TOLERANCE_MS) return;
   useClockStore.setState({ offsetMs: serverTime - Date.now() });
-  // Timestamps from a clock that ran ahead must not drag later ones with them.
+  // `latestEditTime` may come from a clock that was ahead, and is the lower bound of every later timestamp.
   latestEditTime = Math.min(latestEditTime, serverTime + roundTripMs);
 }
 

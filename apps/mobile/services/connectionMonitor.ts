@@ -12,7 +12,7 @@ const PROBE_INTERVAL_MS = 5_000;
  * Query of both. Returns the function that stops monitoring.
  */
 export function monitorConnection(apiUrl: string, send: SendRequest, onResume: () => void): () => void {
-  // A store's network can report a connection and still carry nothing, so only a response counts as online.
+  // A store's network can report a connection and still drop every request, so only a response counts as online.
   function probeServer(): void {
     if (!useConnectionStore.getState().isOffline || !focusManager.isFocused()) return;
     send({ method: 'HEAD', url: '/health' }).catch(() => setOffline(true));

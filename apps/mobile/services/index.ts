@@ -27,7 +27,7 @@ export interface Services {
   session: Session;
   writeQueue: WriteQueue;
   openStream: OpenStream;
-  /** Sends what is waiting, now and on each reconnection. Call it after `session.restore`; it returns its stop. */
+  /** Sends queued requests now and on each reconnection, until the returned function is called. Needs `session.restore`. */
   startSync(): () => void;
 }
 

@@ -6,6 +6,7 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/FormError';
 import { Screen } from '@/components/ui/Screen';
 import { useCodeSignIn, useRequestCode } from '@/hooks/auth/useSignIn';
 import { t } from '@/i18n';
@@ -17,7 +18,6 @@ import { spacing } from '@/theme/layout';
 import { CODE_LENGTH, codeFormSchema, extractCode } from '@/utils/accountSchemas';
 
 import { CodeInput } from './CodeInput';
-import { FormError } from './FormError';
 import { ResendCode } from './ResendCode';
 import { StepHeader } from './StepHeader';
 import { StepIntro } from './StepIntro';

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormError } from '@/components/ui/FormError';
 import { Screen } from '@/components/ui/Screen';
 import { usePasswordSignIn, useRequestCode } from '@/hooks/auth/useSignIn';
 import { t } from '@/i18n';
@@ -15,7 +16,6 @@ import { useSignInStore } from '@/stores/signInStore';
 import { passwordSignInFormSchema } from '@/utils/accountSchemas';
 
 import { EmailField } from './EmailField';
-import { FormError } from './FormError';
 import { PasswordField } from './PasswordField';
 import { StepHeader } from './StepHeader';
 import { StepIntro } from './StepIntro';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Illustration, type IllustrationName } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/contexts/ThemeContext';
-import { useHasRoomForIllustration } from '@/hooks/auth/useHasRoomForIllustration';
+import { useHasSpareHeight } from '@/hooks/useHasSpareHeight';
 import { radii, spacing } from '@/theme/layout';
 
 interface StepIntroProps {
@@ -14,10 +14,10 @@ interface StepIntroProps {
 
 export function StepIntro({ illustration, title, message }: StepIntroProps) {
   const styles = useStyles();
-  const hasRoomForIllustration = useHasRoomForIllustration();
+  const hasSpareHeight = useHasSpareHeight();
   return (
     <View style={styles.intro}>
-      {hasRoomForIllustration && (
+      {hasSpareHeight && (
         <View style={styles.tile}>
           <Illustration name={illustration} size={40} />
         </View>

@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { useExpiredSession } from '@/hooks/auth/useExpiredSession';
-import { useHasRoomForIllustration } from '@/hooks/auth/useHasRoomForIllustration';
 import { useRequestCode } from '@/hooks/auth/useSignIn';
+import { useHasSpareHeight } from '@/hooks/useHasSpareHeight';
 import { t } from '@/i18n';
 import { describeError } from '@/services/api/errorMessages';
 import { resetSignIn } from '@/stores/signInStore';
@@ -26,7 +26,7 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const router = useRouter();
   const expiredSession = useExpiredSession();
-  const hasRoomForIllustration = useHasRoomForIllustration();
+  const hasSpareHeight = useHasSpareHeight();
   const requestCode = useRequestCode();
   const { control, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailFormSchema),
@@ -55,7 +55,7 @@ export function WelcomeScreen() {
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
     >
       {/* The way to the cached card has to be visible without scrolling. */}
-      {expiredSession && !hasRoomForIllustration ? <View style={{ height: insets.top }} /> : <WelcomeHero />}
+      {expiredSession && !hasSpareHeight ? <View style={{ height: insets.top }} /> : <WelcomeHero />}
       <View style={styles.form}>
         <View style={styles.intro}>
           <Text variant="subheading" color="primary">

@@ -1,18 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/contexts/ThemeContext';
+import { useHasSpareHeight } from '@/hooks/useHasSpareHeight';
 import { t } from '@/i18n';
 import { spacing, TOUCH_TARGET } from '@/theme/layout';
 
-const SHORT_SCREEN_HEIGHT = 700;
-
 export function CardHeader({ leading, trailing }: { leading?: ReactNode; trailing?: ReactNode }) {
-  const { isLargeText } = useTheme();
-  const { height } = useWindowDimensions();
-  // The code and the coupons below it need the space more.
-  const hasSubtitle = !leading && !isLargeText && height >= SHORT_SCREEN_HEIGHT;
+  const hasSubtitle = useHasSpareHeight() && !leading;
   return (
     <View>
       <View style={styles.row}>

@@ -1,5 +1,5 @@
-import { FormError } from '@/components/auth/FormError';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormError } from '@/components/ui/FormError';
 import { useReplaceCardCode } from '@/hooks/settings/useAccountActions';
 import { useOfflineReason } from '@/hooks/settings/useOfflineReason';
 import { t } from '@/i18n';

@@ -33,8 +33,10 @@ function ScanResult({ receipt }: { receipt: Receipt }) {
   const headline = getHeadline(receipt);
   useAnnouncement(headline);
   useEffect(playSuccessHaptic, [receipt.id]);
-  // The receipt explains the rest. Here they would bury the savings under every coupon for another product.
-  const nearMisses = receipt.unappliedCoupons.filter(({ reason }) => reason !== 'product_not_in_basket');
+  // Coupons for products that were not bought can be many, so only the receipt lists them.
+  const unappliedCoupons = receipt.unappliedCoupons.filter(
+    ({ reason }) => reason !== 'product_not_in_basket',
+  );
 
   return (
     <>
@@ -45,12 +47,12 @@ function ScanResult({ receipt }: { receipt: Receipt }) {
         </Text>
         <EarnedTags receipt={receipt} />
       </View>
-      {receipt.discounts.length + nearMisses.length > 0 && (
+      {receipt.discounts.length + unappliedCoupons.length > 0 && (
         <RowGroup>
           {receipt.discounts.map((discount) => (
             <DiscountRow key={discount.sourceId} discount={discount} />
           ))}
-          {nearMisses.map((coupon) => (
+          {unappliedCoupons.map((coupon) => (
             <UnappliedCouponRow key={coupon.couponId} coupon={coupon} />
           ))}
         </RowGroup>

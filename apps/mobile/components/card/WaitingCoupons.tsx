@@ -9,7 +9,7 @@ import { useConnectionStore } from '@/stores/connectionStore';
 import { radii, spacing } from '@/theme/layout';
 import { playSuccessHaptic } from '@/utils/haptics';
 
-/** The last chance to activate a coupon before the scan. */
+/** Offers to activate the available coupons before the scan. */
 export function WaitingCoupons() {
   const styles = useStyles();
   const coupons = useCoupons().data ?? [];
@@ -21,7 +21,7 @@ export function WaitingCoupons() {
   if (count === 0) return null;
 
   const isAllQueued = waitingCoupons.length === 0;
-  const isStalled = isAllQueued && isOffline;
+  const isQueuedOffline = isAllQueued && isOffline;
   const hasActiveCoupon = coupons.some((coupon) => coupon.state === 'activated');
   const waitingKey = hasActiveCoupon ? 'card.couponsWaiting' : 'card.firstCouponsWaiting';
 
@@ -33,9 +33,9 @@ export function WaitingCoupons() {
   return (
     <View style={styles.banner}>
       <Text color="onBrand" style={styles.message}>
-        {t(isStalled ? 'card.activationQueued' : waitingKey, { count })}
+        {t(isQueuedOffline ? 'card.activationQueued' : waitingKey, { count })}
       </Text>
-      {!isStalled && (
+      {!isQueuedOffline && (
         <Button
           label={t('card.activate')}
           aria-label={t('card.activateWaiting')}

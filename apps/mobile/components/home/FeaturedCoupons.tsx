@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 
 import { CouponCard } from '@/components/coupons/CouponCard';
-import { LinkCard } from '@/components/lists/LinkCard';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { CouponView } from '@/hooks/coupons/useCoupons';
 import { t } from '@/i18n';

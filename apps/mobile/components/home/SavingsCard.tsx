@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatPoints } from '@/components/loyalty/formatPoints';
 import { BrandCard } from '@/components/ui/BrandCard';
@@ -7,9 +7,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createStyles, useTheme } from '@/contexts/ThemeContext';
+import { createStyles } from '@/contexts/ThemeContext';
 import { useProfile } from '@/hooks/account/useProfile';
 import { usePoints, useRewards } from '@/hooks/loyalty/useLoyalty';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import { BORDER_WIDTH, spacing } from '@/theme/layout';
@@ -18,8 +19,6 @@ import { formatMoney } from '@/utils/money';
 
 /** Up to this account age, a month's name without its year is unambiguous. */
 const MONTH_ONLY_DAY_COUNT = 330;
-/** Below this window width, at a font scale of 1, the illustration would crowd the amount. */
-const ILLUSTRATION_MIN_WIDTH = 360;
 /** From this amount on, the largest type no longer fits one line. */
 const LONG_AMOUNT_CENTS = 100_000;
 
@@ -32,8 +31,7 @@ function describePeriod(startDate: string, today: string): string {
 export function SavingsCard({ savedCents }: { savedCents: number }) {
   const styles = useStyles();
   const router = useRouter();
-  const { fontScale } = useTheme();
-  const hasIllustration = useWindowDimensions().width / fontScale >= ILLUSTRATION_MIN_WIDTH;
+  const hasIllustration = !useIsNarrow();
   const profile = useProfile().data;
   const today = useToday();
   const amount = formatMoney(savedCents);

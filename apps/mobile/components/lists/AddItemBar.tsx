@@ -1,12 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard, View, type TextInput as NativeTextInput } from 'react-native';
 
+import { FormError } from '@/components/ui/FormError';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useAddItems } from '@/hooks/lists/useAddItems';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { t } from '@/i18n';
 import type { ShoppingList } from '@/services/api/types';
@@ -43,7 +42,6 @@ export function AddItemBar({ list, onAdded }: AddItemBarProps) {
   const typedItem = parseItemInput(input);
   const error = getInputError(list, typedItem);
   const isOpen = createOpenItemCheck(list.items);
-  useAnnouncement(error);
 
   // Android's back button hides the keyboard without a blur event.
   useEffect(() => {
@@ -70,9 +68,7 @@ export function AddItemBar({ list, onAdded }: AddItemBarProps) {
   return (
     <>
       {error ? (
-        <Text variant="footnote" color="danger" role="alert">
-          {error}
-        </Text>
+        <FormError message={error} />
       ) : (
         (isTyping || input !== '') && (
           <ItemSuggestions typedItem={typedItem} isOpen={isOpen} onSelect={addItem} />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -12,7 +13,6 @@ import { useLists } from '@/hooks/lists/useLists';
 import { t } from '@/i18n';
 import type { ListView } from '@/services/sync/listOverlay';
 
-import { LinkCard } from './LinkCard';
 import { ListCard } from './ListCard';
 import { ListMenu } from './ListMenu';
 import { NewListSheet } from './NewListSheet';

@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { useIsOwner } from '@/hooks/lists/useIsOwner';
 import { useListStream } from '@/hooks/lists/useListStream';
 import { useRemoveMember } from '@/hooks/lists/useMembership';
+import { showErrorToast } from '@/hooks/showErrorToast';
 import { t } from '@/i18n';
-import { describeError } from '@/services/api/errorMessages';
 import type { ListMember } from '@/services/api/types';
 import { useConnectionStore } from '@/stores/connectionStore';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -43,7 +43,7 @@ export function MembersScreen({ list, resource }: ListScreenProps) {
         setSelectedMember(undefined);
         showToast({ message: t('lists.members.removed', { name: selectedName }) });
       },
-      onError: (error) => showToast({ message: describeError(error) }),
+      onError: showErrorToast,
     });
   }
 

@@ -1,3 +1,4 @@
+import { LinkCard } from '@/components/ui/LinkCard';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useLists } from '@/hooks/lists/useLists';
 import { useRecentList } from '@/hooks/lists/useRecentList';
@@ -6,8 +7,6 @@ import { t } from '@/i18n';
 import type { ShoppingList } from '@/services/api/types';
 import { describeOpenCount } from '@/utils/listItems';
 import { formatMoney } from '@/utils/money';
-
-import { LinkCard } from './LinkCard';
 
 /** The most recent list with its estimate, or an invitation to start one. */
 export function RecentListCard() {

@@ -34,7 +34,7 @@ export function OffersHeader({ segment, onChangeSegment, onChooseStore }: Offers
 
   return (
     <>
-      {/* With large text the title gives way to the list; the segments name the screen. */}
+      {/* With large text the title is omitted; the segments name the screen. */}
       {isLargeText ? (
         <View style={styles.store}>{storeChip}</View>
       ) : (

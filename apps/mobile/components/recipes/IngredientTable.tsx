@@ -23,11 +23,11 @@ export function IngredientTable({ ingredients, factor }: IngredientTableProps) {
   const index = useMatchIndex();
   return (
     <RowGroup>
-      {ingredients.map((ingredient, position) => {
+      {ingredients.map((ingredient, rowIndex) => {
         const { offer, coupon } = findMatch(index, { text: ingredient.name });
         const quantity = formatScaledQuantity([ingredient], factor);
         return (
-          <View key={position} accessible style={styles.row}>
+          <View key={rowIndex} accessible style={styles.row}>
             <View style={styles.name}>
               <Text style={styles.nameText}>{capitalizeText(ingredient.name)}</Text>
               {offer && <Tag tone="danger" label={t('recipes.detail.onOffer')} />}

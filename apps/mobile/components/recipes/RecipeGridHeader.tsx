@@ -16,10 +16,10 @@ const OCCASIONS = ['all', 'quick', 'everyday', 'special'] as const;
 
 export function RecipeGridHeader({ filter, updateFilter, results, rankedResults }: RecipeSearch) {
   const { isLargeText } = useTheme();
-  const isNarrowed = filter.query.trim() !== '' || filter.occasion !== 'all';
+  const isFiltered = filter.query.trim() !== '' || filter.occasion !== 'all';
   const resultCount = t('recipes.sections.results', { count: results.length });
-  const wholeTitle = t(filter.isFavouritesOnly ? 'recipes.sections.favourites' : 'recipes.sections.all');
-  useAnnouncement(isNarrowed ? resultCount : undefined);
+  const unfilteredTitle = t(filter.isFavouritesOnly ? 'recipes.sections.favourites' : 'recipes.sections.all');
+  useAnnouncement(isFiltered ? resultCount : undefined);
 
   return (
     <View style={styles.header}>
@@ -40,10 +40,10 @@ export function RecipeGridHeader({ filter, updateFilter, results, rankedResults 
           ))}
         </ChipRow>
       </View>
-      {!isNarrowed && !filter.isFavouritesOnly && rankedResults.length > 0 && (
+      {!isFiltered && !filter.isFavouritesOnly && rankedResults.length > 0 && (
         <OfferRecipes rankedRecipes={rankedResults} />
       )}
-      {results.length > 0 && <SectionHeader title={isNarrowed ? resultCount : wholeTitle} />}
+      {results.length > 0 && <SectionHeader title={isFiltered ? resultCount : unfilteredTitle} />}
     </View>
   );
 }

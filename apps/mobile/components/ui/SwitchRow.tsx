@@ -11,10 +11,9 @@ interface SwitchRowProps {
   icon?: IconName;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({ value, onValueChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <Row
@@ -24,7 +23,6 @@ export function SwitchRow({ value, onValueChange, isDisabled, ...rowProps }: Swi
           aria-label={rowProps.title}
           value={value}
           onValueChange={onValueChange}
-          disabled={isDisabled}
           trackColor={{ false: colors.outline, true: colors.primary }}
           thumbColor={colors.switchThumb}
         />

@@ -3,7 +3,7 @@ import type { Receipt, ReceiptSummary } from '@/services/api/types';
 import { getServerTime } from '@/services/clock';
 import { useScanResultStore } from '@/stores/scanResultStore';
 
-/** Long enough to pay and pack. A basket that an offline till reports hours later is only history. */
+/** Long enough to pay and pack. A basket that an offline till reports hours later opens no result. */
 const SCAN_RESULT_LIFETIME_MS = 10 * 60_000;
 
 function isFreshScan(receipt: ReceiptSummary): boolean {

@@ -13,7 +13,7 @@ import {
 
 import { useOpenNotification } from './useOpenNotification';
 
-/** Keeps both delivery routes in step with consent and permission, and opens tapped notifications. */
+/** Synchronises both delivery routes with consent and permission, and opens tapped notifications. */
 export function useNotificationDelivery(): void {
   const services = useServices();
   const { notifications, crashReporter } = services.adapters;

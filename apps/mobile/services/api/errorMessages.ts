@@ -11,7 +11,7 @@ export function describeErrorCode(code: string): string {
   return isKnownCode(code) ? t(`errors.byCode.${code}`) : t('errors.unknown');
 }
 
-/** Words any error for the shopper. */
+/** Returns the shopper's message for any error. */
 export function describeError(error: unknown): string {
   return error instanceof RequestError ? describeErrorCode(error.code) : t('errors.unknown');
 }

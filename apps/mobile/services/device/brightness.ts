@@ -27,7 +27,7 @@ function createScreenBrightness(): Brightness {
   };
 }
 
-/** Runs calls in order: a `restore` that overtook a pending `maximize` would leave the screen at maximum. */
+/** Runs calls in order: a `restore` that finished before a pending `maximize` would leave the screen at maximum. */
 export function createDeviceBrightness(): Brightness {
   const brightness = Platform.OS === 'android' ? windowBrightness : createScreenBrightness();
   let lastCall = Promise.resolve();

@@ -35,7 +35,7 @@ export function createSession(dependencies: Dependencies): Session {
   async function restoreFromStorage(): Promise<void> {
     const [userId, tokens] = await Promise.all([
       writeQueue.restore(),
-      // An unreadable keystore costs a sign-in, not the queued edits.
+      // An unreadable keystore expires the session, which keeps the queued edits.
       credentials.restoreTokens().catch((error: unknown) => adapters.crashReporter.reportError(error)),
       cachePersistence.restore(),
     ]);

@@ -1,14 +1,15 @@
 import { router, type Href } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
+
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface LinkCardProps {
   href: Href;

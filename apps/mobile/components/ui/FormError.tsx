@@ -1,5 +1,6 @@
-import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { Text } from './Text';
 
 /** An error that belongs to a whole form and not to one labelled field. */
 export function FormError({ message }: { message: string | undefined }) {

@@ -4,8 +4,8 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 const MIN_WINDOW_HEIGHT = 700;
 
-/** On a small phone or with large text, an illustration would push the form out of view. */
-export function useHasRoomForIllustration(): boolean {
+/** False on a short phone or with large text, where decoration would push the main content out of view. */
+export function useHasSpareHeight(): boolean {
   const { height } = useWindowDimensions();
   const { isLargeText } = useTheme();
   return height >= MIN_WINDOW_HEIGHT && !isLargeText;
