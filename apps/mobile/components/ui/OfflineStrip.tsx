@@ -22,17 +22,18 @@ function describeLastUpdate(status: string, updatedAt: number): string {
 }
 
 /** Shows the age of cached data while the phone is offline or after a failed refresh. */
-export function OfflineStrip({ resource }: { resource: Freshness }) {
+export function OfflineStrip({ resource, isOnBrand = false }: { resource: Freshness; isOnBrand?: boolean }) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const isOffline = useConnectionStore((state) => state.isOffline);
   if (resource.data === undefined || (!isOffline && !resource.error)) return null;
 
   const status = isOffline ? t('common.freshness.offline') : t('common.freshness.refreshFailed');
+  const color = isOnBrand ? 'onBrandMuted' : 'muted';
   return (
-    <View role="status" aria-live="polite" style={styles.strip}>
-      {!isLargeText && <Icon name="cloud-offline-outline" size={16} color="muted" />}
-      <Text variant="caption" color="muted" style={styles.label}>
+    <View role="status" aria-live="polite" style={[styles.strip, isOnBrand && styles.onBrand]}>
+      {!isLargeText && <Icon name="cloud-offline-outline" size={16} color={color} />}
+      <Text variant="caption" color={color} style={styles.label}>
         {resource.updatedAt > 0 ? describeLastUpdate(status, resource.updatedAt) : status}
       </Text>
     </View>
@@ -51,5 +52,6 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.fill,
   },
+  onBrand: { backgroundColor: colors.brandFill },
   label: { flex: 1 },
 }));

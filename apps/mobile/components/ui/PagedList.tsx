@@ -9,6 +9,7 @@ import { GUTTER, spacing } from '@/theme/layout';
 
 import { Button } from './Button';
 import { useRefreshControl } from './useRefreshControl';
+import { useScreenScroll } from './useScreenScroll';
 
 interface PagedListProps<Item> {
   resource: PagedResource<{ items: Item[] }>;
@@ -27,6 +28,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
+  const { bottomInset, onScroll } = useScreenScroll();
   const { isNextPageError, isFetchingNextPage, fetchNextPage } = resource;
 
   return (
@@ -38,8 +40,9 @@ export function PagedList<Item extends { id: string }>({
       // New entries arrive at the top, and should be seen.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      onScroll={onScroll}
       tabIndex={0}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       ListHeaderComponent={header}
       ListFooterComponent={
         <View style={styles.footer}>

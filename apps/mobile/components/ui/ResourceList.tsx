@@ -8,6 +8,7 @@ import { GUTTER, spacing } from '@/theme/layout';
 
 import { ResourceView } from './ResourceView';
 import { useRefreshControl } from './useRefreshControl';
+import { useScreenScroll } from './useScreenScroll';
 
 interface ResourceListProps<Item> extends Omit<FlashListProps<Item>, 'keyExtractor' | 'refreshControl'> {
   /** Decides between the list and its states; `data` holds the rows, which may be a filtered subset. */
@@ -24,6 +25,7 @@ export function ResourceList<Item extends { id: string }>({
   ...listProps
 }: ResourceListProps<Item>) {
   const refreshControl = useRefreshControl(resource.refetch);
+  const { bottomInset, onScroll } = useScreenScroll();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
 
@@ -38,11 +40,12 @@ export function ResourceList<Item extends { id: string }>({
   }
   return (
     <FlashList
-      contentContainerStyle={styles.list}
+      contentContainerStyle={[styles.list, { paddingBottom: bottomInset + spacing.md }]}
       {...listProps}
       ref={listRef}
       keyExtractor={(item) => item.id}
       refreshControl={refreshControl}
+      onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // After a sort or filter the list must not follow the previously visible row.
@@ -53,5 +56,5 @@ export function ResourceList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: spacing.xs },
-  list: { paddingHorizontal: GUTTER, paddingBottom: spacing.md },
+  list: { paddingHorizontal: GUTTER },
 });

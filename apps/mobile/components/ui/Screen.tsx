@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { useCallback, useContext, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -16,6 +16,7 @@ import { BORDER_WIDTH, GUTTER, spacing } from '@/theme/layout';
 
 import { OfflineStrip, type Freshness } from './OfflineStrip';
 import { useRefreshControl } from './useRefreshControl';
+import { isScrolledDown, ScreenScrollContext } from './useScreenScroll';
 
 interface ScreenProps {
   children: ReactNode;
@@ -26,7 +27,7 @@ interface ScreenProps {
   /** The screen's main data. The offline strip shows when it was last updated. */
   resource?: Freshness;
   onRefresh?: () => Promise<unknown>;
-  /** False for content that scrolls itself, such as a FlashList; it then gets no padding. */
+  /** False for content that scrolls itself, such as a FlashList; it gets no padding, see `useScreenScroll`. */
   isScrollable?: boolean;
   /** False for content that extends under the status bar. */
   hasTopInset?: boolean;
@@ -51,6 +52,7 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   // Inside the tabs, the tab bar covers the bottom inset.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
@@ -72,6 +74,7 @@ export function Screen({
     </View>
   ) : null;
   const contentInset = footer ? 0 : bottomInset;
+  const screenScroll = useMemo(() => ({ bottomInset: contentInset, setIsScrolled }), [contentInset]);
 
   return (
     <KeyboardAvoidingView
@@ -80,14 +83,15 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: colors[background], paddingTop: hasTopInset ? insets.top : 0 }]}
     >
-      {resource && <OfflineStrip resource={resource} />}
-      {header}
+      {resource && <OfflineStrip resource={resource} isOnBrand={background === 'brand'} />}
+      {header ? <View style={[styles.header, isScrolled && styles.scrolledHeader]}>{header}</View> : null}
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + spacing.xxl}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={(event) => setIsScrolled(isScrolledDown(event))}
             tabIndex={0}
             style={styles.fill}
             contentContainerStyle={[
@@ -102,7 +106,9 @@ export function Screen({
         </>
       ) : (
         <>
-          <View style={[styles.fill, { paddingBottom: contentInset }, contentStyle]}>{children}</View>
+          <ScreenScrollContext value={screenScroll}>
+            <View style={[styles.fill, contentStyle]}>{children}</View>
+          </ScreenScrollContext>
           {footerView}
         </>
       )}
@@ -112,6 +118,8 @@ export function Screen({
 
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
+  header: { borderBottomWidth: BORDER_WIDTH, borderBottomColor: 'transparent' },
+  scrolledHeader: { borderBottomColor: colors.border },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: GUTTER, paddingTop: spacing.xs },
   footer: { backgroundColor: colors.card, borderTopWidth: BORDER_WIDTH, borderTopColor: colors.border },
   footerContent: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingVertical: spacing.md },

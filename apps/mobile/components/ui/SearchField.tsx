@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { t } from '@/i18n';
 import { radii, spacing } from '@/theme/layout';
 
@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
 interface SearchFieldProps {
-  /** Serves as the placeholder too. */
+  /** Also the placeholder, except with large text, which would clip it. */
   label: string;
   value: string;
   onChangeText: (value: string) => void;
@@ -18,13 +18,14 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText, style }: SearchFieldProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <View style={[styles.field, style]}>
       <Icon name="search-outline" size={18} color="muted" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? t('common.search') : label}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

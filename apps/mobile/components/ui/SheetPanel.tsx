@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyles } from '@/contexts/ThemeContext';
 import { t } from '@/i18n';
-import { durations, GUTTER, radii, spacing } from '@/theme/layout';
+import { BORDER_WIDTH, durations, GUTTER, radii, spacing } from '@/theme/layout';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -44,6 +44,10 @@ export function SheetPanel({
   const { height: windowHeight } = useWindowDimensions();
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.floor(contentHeight) > Math.ceil(bodyHeight);
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.md };
 
   useEffect(() => {
     progress.set(withTiming(isOpen ? 1 : 0, TIMING));
@@ -74,7 +78,7 @@ export function SheetPanel({
       <Animated.View
         accessibilityViewIsModal
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, panelStyle]}
+        style={[styles.panel, panelStyle]}
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.header}>
@@ -90,11 +94,15 @@ export function SheetPanel({
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           style={styles.body}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, !footer && bottomPadding]}
+          onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, isOverflowing && styles.dividedFooter, bottomPadding]}>{footer}</View>
+        ) : null}
         <IconButton
           icon="close"
           label={t('common.close')}
@@ -130,6 +138,13 @@ const useStyles = createStyles(({ colors }) => ({
   close: { position: 'absolute', top: 15, right: spacing.sm },
   floatingClose: { position: 'absolute', top: 30, right: 22 },
   body: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingBottom: spacing.xs },
-  footer: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingTop: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.sm,
+    borderTopWidth: BORDER_WIDTH,
+    borderTopColor: 'transparent',
+  },
+  dividedFooter: { borderTopColor: colors.border },
 }));

@@ -4,6 +4,7 @@ import { radii, spacing } from '@/theme/layout';
 
 import { RowGroup } from './RowGroup';
 import { Skeleton } from './Skeleton';
+import { SkeletonLines } from './SkeletonLines';
 
 /** The skeleton of a `RowGroup`. */
 export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
@@ -12,10 +13,7 @@ export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={36} height={36} radius={radii.md} />
-          <View style={styles.lines}>
-            <Skeleton width="60%" height={14} />
-            <Skeleton width="35%" height={10} />
-          </View>
+          <SkeletonLines widths={['60%', '35%']} style={styles.lines} />
         </View>
       ))}
     </RowGroup>
@@ -24,5 +22,5 @@ export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
-  lines: { flex: 1, gap: spacing.sm },
+  lines: { flex: 1 },
 });

@@ -22,7 +22,7 @@ export function Tag({ label, tone = 'neutral', icon, style }: TagProps) {
     <View style={[styles.container, style]}>
       <View style={[styles.tag, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} size={14} color={foreground} />}
-        <Text variant="caption" weight="medium" color={foreground} style={styles.label}>
+        <Text variant="caption" weight="medium" color={foreground} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   tag: {
     flexShrink: 1,
+    minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

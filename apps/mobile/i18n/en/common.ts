@@ -9,6 +9,7 @@ export const common = {
   seeAll: 'See all',
   loading: 'Loading',
   loadMore: 'Load more',
+  search: 'Search',
   clearSearch: 'Clear search',
   tabs: { index: 'Home', offers: 'Offers', lists: 'List', recipes: 'Recipes', card: 'Card' },
   freshness: {
@@ -18,7 +19,7 @@ export const common = {
     updatedYesterday: '{{status}} · Last updated yesterday, {{time}}',
     updatedOn: '{{status}} · Last updated {{date}}, {{time}}',
   },
-  loadFailed: { title: 'That didn’t load', message: 'Something went wrong on our side. Please try again.' },
+  loadFailed: { title: 'That didn’t load', message: 'Something went wrong on our side.' },
   offline: { title: 'You’re offline', message: 'Connect to the internet, then try again.' },
   crash: {
     title: 'Something went wrong',
