@@ -8,6 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useProfile } from '@/hooks/account/useProfile';
 
+export { LayoutErrorBoundary as ErrorBoundary } from '@/components/ui/RouteErrorBoundary';
+
 // A screen that a link opens on a cold start has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { api } from '../../support/api';
 import { renderApp } from '../../support/render';
 
 jest.mock('@/components/offers/OffersHeader', () => ({
@@ -25,6 +26,19 @@ describe('a crashed tab', () => {
     fireEvent.press(await screen.findByRole('tab', { name: 'Offers' }));
     await screen.findByText('Something went wrong');
     expect(reportError).toHaveBeenCalledWith(new Error('render failed'));
+  });
+});
+
+test('a layout that a malformed response crashed recovers with the next response', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  api.data.campaigns = [null];
+  await renderApp('/');
+  await screen.findByText('Something went wrong');
+  api.data.campaigns = [];
+
+  await waitFor(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    expect(screen.getByText('Hello, Mara')).toBeOnTheScreen();
   });
 });
 
