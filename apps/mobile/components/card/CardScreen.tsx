@@ -1,17 +1,18 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useCard } from '@/hooks/card/useCard';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { t } from '@/i18n';
+import { radii } from '@/theme/layout';
 
 import { CardHeader } from './CardHeader';
 import { CardStats } from './CardStats';
-import { QrPanel, useQrSize } from './QrPanel';
+import { QrPanel, QrPanelSkeleton } from './QrPanel';
 import { ReplaceCardSheet } from './ReplaceCardSheet';
 import { ScannerReadyDisplay } from './ScannerReadyDisplay';
 import { ScanResultSheet } from './ScanResultSheet';
@@ -20,7 +21,6 @@ import { WaitingCoupons } from './WaitingCoupons';
 export function CardScreen() {
   const card = useCard();
   const isActive = useIsScreenActive();
-  const qrSize = useQrSize();
   const [isReplacing, setIsReplacing] = useState(false);
 
   // Another phone may have rotated the token.
@@ -34,20 +34,22 @@ export function CardScreen() {
       {isActive && <ScannerReadyDisplay />}
       <CardHeader
         trailing={
-          <IconButton
-            icon="refresh"
-            label={t('card.replace')}
-            variant="plain"
-            color="onBrand"
-            onPress={() => setIsReplacing(true)}
-          />
+          card.data && (
+            <IconButton
+              icon="refresh"
+              label={t('card.replace')}
+              variant="plain"
+              color="onBrand"
+              onPress={() => setIsReplacing(true)}
+            />
+          )
         }
       />
       {card.data ? (
         <QrPanel qrPayload={card.data.qrPayload} />
       ) : (
-        <Card>
-          <ResourceView resource={card} skeleton={<Skeleton height={qrSize} />}>
+        <Card style={styles.placeholder}>
+          <ResourceView resource={card} skeleton={<QrPanelSkeleton />}>
             {() => null}
           </ResourceView>
         </Card>
@@ -59,3 +61,7 @@ export function CardScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { borderRadius: radii.xl },
+});

@@ -12,6 +12,9 @@ import type { ColorName } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 import { formatNumber } from '@/utils/numbers';
 
+/** A longer number overflows its tile at a width of 320. */
+const MAX_TITLE_LENGTH = 6;
+
 interface StatProps {
   icon: IconName;
   iconColor: ColorName;
@@ -29,7 +32,7 @@ function Stat({ icon, iconColor, count, label, href }: StatProps) {
     <Touchable aria-label={`${value} ${label}`} onPress={() => router.navigate(href)} style={styles.stat}>
       <View style={styles.value}>
         <Icon name={icon} color={iconColor} />
-        <Text variant="title" color="onBrand">
+        <Text variant={value.length > MAX_TITLE_LENGTH ? 'subheading' : 'title'} color="onBrand">
           {value}
         </Text>
       </View>
@@ -67,6 +70,7 @@ export function CardStats() {
 const useStyles = createStyles(({ colors, isLargeText }) => ({
   stats: { flexDirection: isLargeText ? 'column' : 'row', gap: spacing.md },
   stat: {
+    justifyContent: 'space-between',
     flex: isLargeText ? undefined : 1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -4,6 +4,7 @@ export const card = {
   qrLabel: 'Your personal QR code',
   defaultName: 'Damson card',
   scanHint: 'Hold this up to the scanner',
+  offlineScanHint: 'Your code works offline too',
   replace: 'Replace my card code',
   points: { one: 'point', other: 'points' },
   activeCoupons: { one: 'active coupon', other: 'active coupons' },

@@ -32,6 +32,14 @@ test('no code is drawn without a token', async () => {
   expect(screen.queryByLabelText(QR_LABEL)).toBeNull();
 });
 
+test('a code that has not loaded cannot be replaced', async () => {
+  api.failRoute('GET /me/token', 'network');
+  await renderWithServices(<CardScreen />);
+
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.queryByRole('button', { name: 'Replace my card code' })).toBeNull();
+});
+
 test('shows the balance and the number of active coupons', async () => {
   api.data.pointsEntries = [buildPointsEntry({ delta: 340 })];
   api.data.coupons = ['activated', 'activated', 'used_up'].map((state) => buildCoupon({ state }));
