@@ -69,9 +69,19 @@ export function formatFullDate(date: string): string {
   return `${formatShortDate(date)} ${date.slice(0, 4)}`;
 }
 
-/** Formats a period as `17 Jan`, `11–17 Jan` or `28 Jan – 3 Feb`. */
+function isLongPeriod(startDate: string, endDate: string): boolean {
+  return countDaysBetween(startDate, endDate) >= 365;
+}
+
+/** Formats a period's last day as `17 Jan` or, if the period lasts a year or more, `17 Jan 2030`. */
+export function formatEndDate(startDate: string, endDate: string): string {
+  return isLongPeriod(startDate, endDate) ? formatFullDate(endDate) : formatShortDate(endDate);
+}
+
+/** Formats a period as `17 Jan`, `11–17 Jan` or `28 Jan – 3 Feb`, with the years if it lasts a year or more. */
 export function formatDateRange(startDate: string, endDate: string): string {
   if (startDate === endDate) return formatShortDate(endDate);
+  if (isLongPeriod(startDate, endDate)) return `${formatFullDate(startDate)} – ${formatFullDate(endDate)}`;
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   return isSameMonth
     ? `${Number(startDate.slice(8))}–${formatShortDate(endDate)}`

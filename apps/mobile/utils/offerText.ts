@@ -23,6 +23,7 @@ export function formatPackSummary(offer: Offer): string {
   return isSinglePiece ? formatUnitPrice(offer) : `${formatPackSize(offer)} · ${formatUnitPrice(offer)}`;
 }
 
-export function formatDiscount({ discountPercent }: Offer): string {
-  return discountPercent > 0 ? `−${discountPercent}%` : '0%';
+export function formatDiscount({ discountPercent, savingCents }: Offer): string {
+  if (discountPercent > 0) return `−${discountPercent}%`;
+  return savingCents > 0 ? '<1%' : '0%';
 }

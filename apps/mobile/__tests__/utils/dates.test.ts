@@ -31,6 +31,8 @@ test.each([
   ['2027-01-17', '2027-01-17', '17 Jan'],
   ['2027-01-04', '2027-01-17', '4–17 Jan'],
   ['2027-08-28', '2027-09-03', '28 Aug – 3 Sep'],
+  ['2026-12-28', '2027-01-03', '28 Dec – 3 Jan'],
+  ['2027-01-04', '2035-12-31', '4 Jan 2027 – 31 Dec 2035'],
 ])('formatDateRange formats %s to %s as %s', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate)).toBe(expected);
 });

@@ -1,20 +1,21 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 
 import { Comparison } from '@/components/offers/Comparison';
+import { ComparisonSkeleton } from '@/components/offers/OfferSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useOffers } from '@/hooks/offers/useOffers';
 import { t } from '@/i18n';
-import { MIN_COMPARED_OFFERS, selectComparedOffers } from '@/utils/offerComparison';
+import { MAX_COMPARED_OFFERS, MIN_COMPARED_OFFERS, selectComparedOffers } from '@/utils/offerComparison';
 
 export default function CompareScreen() {
   const router = useRouter();
   const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
   const offers = useOffers();
-  const comparedOffers = selectComparedOffers(offers.data ?? [], String(ids).split(','));
+  const offerIds = String(ids).split(',');
+  const comparedOffers = selectComparedOffers(offers.data ?? [], offerIds);
 
   return (
     <Screen
@@ -22,7 +23,10 @@ export default function CompareScreen() {
       resource={offers}
       onRefresh={offers.refetch}
     >
-      <ResourceView resource={offers} skeleton={<Skeleton height={520} />}>
+      <ResourceView
+        resource={offers}
+        skeleton={<ComparisonSkeleton columnCount={Math.min(offerIds.length, MAX_COMPARED_OFFERS)} />}
+      >
         {() =>
           comparedOffers.length >= MIN_COMPARED_OFFERS ? (
             <Comparison offers={comparedOffers} />

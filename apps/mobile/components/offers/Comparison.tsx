@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AddToListButton } from '@/components/lists/AddToListButton';
@@ -5,6 +6,7 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { t } from '@/i18n';
 import type { Offer } from '@/services/api/types';
@@ -13,39 +15,51 @@ import { findBestValueIds, haveSameUnit } from '@/utils/offerComparison';
 import { formatPackSize } from '@/utils/offerText';
 
 import { listComparisonFacts, type ComparisonFact } from './comparisonFacts';
+import { OfferSheet } from './OfferSheet';
 
 /** Column widths at a font scale of 1: the narrowest that fits a unit price, and one that fits a text button. */
 const MIN_COLUMN_WIDTH = 84;
 const WIDE_COLUMN_WIDTH = 112;
 
+interface LayoutProps {
+  offers: Offer[];
+  onOpenOffer: (offerId: string) => void;
+}
+
 /** A table with one column per offer or, where the columns would be too narrow, one card per offer. */
 export function Comparison({ offers }: { offers: Offer[] }) {
   const { fontScale } = useTheme();
+  const [openOfferId, setOpenOfferId] = useState<string>();
   const columnWidth = (useWindowDimensions().width - 2 * GUTTER) / offers.length / fontScale;
   return (
     <>
       {columnWidth < MIN_COLUMN_WIDTH ? (
-        <ComparisonCards offers={offers} />
+        <ComparisonCards offers={offers} onOpenOffer={setOpenOfferId} />
       ) : (
-        <ComparisonTable offers={offers} isNarrow={columnWidth < WIDE_COLUMN_WIDTH} />
+        <ComparisonTable
+          offers={offers}
+          onOpenOffer={setOpenOfferId}
+          isNarrow={columnWidth < WIDE_COLUMN_WIDTH}
+        />
       )}
       {!haveSameUnit(offers) && (
         <Text variant="footnote" color="muted" align="center">
           {t('offers.compare.mixedUnits')}
         </Text>
       )}
+      <OfferSheet offerId={openOfferId} onClose={() => setOpenOfferId(undefined)} />
     </>
   );
 }
 
-function ComparisonTable({ offers, isNarrow }: { offers: Offer[]; isNarrow: boolean }) {
+function ComparisonTable({ offers, onOpenOffer, isNarrow }: LayoutProps & { isNarrow: boolean }) {
   const styles = useStyles();
   const bestValueIds = findBestValueIds(offers);
   return (
     <RowGroup>
       <View style={[styles.columns, styles.section]}>
         {offers.map((offer) => (
-          <View key={offer.id} accessible style={styles.column}>
+          <Touchable key={offer.id} onPress={() => onOpenOffer(offer.id)} style={styles.column}>
             {bestValueIds.length > 0 && (
               <View style={styles.tagSlot}>
                 {bestValueIds.includes(offer.id) && (
@@ -66,7 +80,7 @@ function ComparisonTable({ offers, isNarrow }: { offers: Offer[]; isNarrow: bool
             <Text variant="caption" color="muted">
               {formatPackSize(offer)}
             </Text>
-          </View>
+          </Touchable>
         ))}
       </View>
       {listComparisonFacts(offers).map((fact) => (
@@ -94,13 +108,13 @@ function ComparisonTable({ offers, isNarrow }: { offers: Offer[]; isNarrow: bool
   );
 }
 
-function ComparisonCards({ offers }: { offers: Offer[] }) {
+function ComparisonCards({ offers, onOpenOffer }: LayoutProps) {
   const styles = useStyles();
   const bestValueIds = findBestValueIds(offers);
   const facts = listComparisonFacts(offers);
   return offers.map((offer) => (
     <RowGroup key={offer.id}>
-      <View style={styles.cardHeader}>
+      <Touchable onPress={() => onOpenOffer(offer.id)} style={styles.cardHeader}>
         <RemoteImage url={offer.imageUrl} placeholderIcon="pricetag-outline" style={styles.cardImage} />
         <View style={styles.cardTitles}>
           {bestValueIds.includes(offer.id) && <Tag tone="savings" label={t('offers.compare.bestValue')} />}
@@ -111,7 +125,7 @@ function ComparisonCards({ offers }: { offers: Offer[] }) {
             {formatPackSize(offer)}
           </Text>
         </View>
-      </View>
+      </Touchable>
       <View style={styles.cardBody}>
         {facts.map((fact) => (
           <View key={fact.label} style={styles.cardFact}>
@@ -159,7 +173,8 @@ const useStyles = createStyles(({ colors, fontScale, isLargeText }) => {
     column: { flex: 1, alignItems: 'center', gap: spacing.xs },
     tagSlot: { minHeight: 24 * fontScale },
     columnImage: { ...image, width: '76%', maxWidth: 112, aspectRatio: 1 },
-    columnTitle: { maxWidth: '100%', paddingHorizontal: spacing.xxs },
+    // Takes the spare height, so that the pack sizes align.
+    columnTitle: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.xs },
     factLabel: { paddingHorizontal: 14, marginBottom: spacing.xs },
     cardHeader: { flexDirection: isLargeText ? 'column' : 'row', gap: spacing.md, padding: spacing.md },
     cardImage: { ...image, width: 68, height: 68 },

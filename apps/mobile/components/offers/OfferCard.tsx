@@ -50,7 +50,7 @@ export const OfferCard = memo(function OfferCard({ offer, isSelected, onPress }:
       >
         <OfferPicture offer={offer} height={PICTURE_HEIGHT} />
         <View style={styles.details}>
-          <Text weight="medium" numberOfLines={2}>
+          <Text weight="medium" numberOfLines={3}>
             {offer.title}
           </Text>
           <Text variant="caption" color="muted" style={styles.size}>

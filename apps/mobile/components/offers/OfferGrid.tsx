@@ -1,23 +1,19 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { GRID_GAP, GridCell } from '@/components/ui/GridCell';
+import { GridCell } from '@/components/ui/GridCell';
 import { ResourceList } from '@/components/ui/ResourceList';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { CompareSelection } from '@/hooks/offers/useCompareSelection';
 import { useOffers } from '@/hooks/offers/useOffers';
 import type { OfferSearch } from '@/hooks/offers/useOfferSearch';
 import { t } from '@/i18n';
 import type { Offer } from '@/services/api/types';
-import { radii, TOUCH_TARGET } from '@/theme/layout';
 
 import { OfferCard } from './OfferCard';
 import { OfferFilters } from './OfferFilters';
-
-const SKELETON_ROW_COUNT = 3;
+import { OfferGridSkeleton } from './OfferSkeletons';
 
 interface OfferGridProps {
   search: OfferSearch;
@@ -69,24 +65,3 @@ export function OfferGrid({ search, selection, onChooseStore }: OfferGridProps) 
     />
   );
 }
-
-function OfferGridSkeleton({ columnCount }: { columnCount: number }) {
-  return (
-    <>
-      <Skeleton height={TOUCH_TARGET} radius={radii.md} />
-      <Skeleton height={36} width="70%" radius={radii.full} />
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_row, rowIndex) => (
-        <View key={rowIndex} style={styles.skeletonRow}>
-          {Array.from({ length: columnCount }, (_column, columnIndex) => (
-            <Skeleton key={columnIndex} height={212} style={styles.skeletonCard} />
-          ))}
-        </View>
-      ))}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  skeletonRow: { flexDirection: 'row', gap: GRID_GAP },
-  skeletonCard: { flex: 1 },
-});

@@ -2,14 +2,14 @@ import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { AddToListButton } from '@/components/lists/AddToListButton';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/Button';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useCoupons } from '@/hooks/coupons/useCoupons';
 import { useOffers } from '@/hooks/offers/useOffers';
 import { t } from '@/i18n';
@@ -23,8 +23,11 @@ import { formatPackSummary } from '@/utils/offerText';
 
 import { OfferPicture } from './OfferPicture';
 import { OfferPrice } from './OfferPrice';
+import { OfferSkeleton } from './OfferSkeletons';
 
 const PICTURE_HEIGHT = 184;
+/** For a placeholder, and for large text. */
+const SMALL_PICTURE_HEIGHT = 96;
 /** A longer title gets smaller type, so that the price stays in view. */
 const LONG_TITLE_LENGTH = 60;
 
@@ -37,24 +40,27 @@ interface OfferSheetProps {
 export function OfferSheet({ offerId, onClose }: OfferSheetProps) {
   const offers = useOffers();
   const offer = offers.data?.find(({ id }) => id === offerId);
+  const hasEnded = offers.data !== undefined && !offer;
   return (
     <Sheet
-      title={offer?.title ?? t('offers.title')}
-      isTitleHidden
+      title={offer?.title ?? t(hasEnded ? 'offers.ended.title' : 'offers.sheetTitle')}
+      isTitleHidden={offer !== undefined}
       isOpen={offerId !== undefined}
       onClose={onClose}
-      footer={offer && <AddToListButton offer={offer} variant="filled" onToggled={onClose} />}
+      footer={
+        offer ? (
+          <AddToListButton offer={offer} variant="filled" onToggled={onClose} />
+        ) : (
+          hasEnded && <Button label={t('offers.ended.action')} onPress={onClose} />
+        )
+      }
     >
-      <ResourceView resource={offers} skeleton={<Skeleton height={PICTURE_HEIGHT} />}>
+      <ResourceView resource={offers} skeleton={<OfferSkeleton pictureHeight={PICTURE_HEIGHT} />}>
         {() =>
           offer ? (
             <OfferDetail offer={offer} onClose={onClose} />
           ) : (
-            <EmptyState
-              illustration="shopping-cart"
-              title={t('offers.ended.title')}
-              message={t('offers.ended.message')}
-            />
+            <Text color="muted">{t('offers.ended.message')}</Text>
           )
         }
       </ResourceView>
@@ -64,13 +70,15 @@ export function OfferSheet({ offerId, onClose }: OfferSheetProps) {
 
 function OfferDetail({ offer, onClose }: { offer: Offer; onClose: () => void }) {
   const router = useRouter();
+  const { isLargeText } = useTheme();
+  const pictureHeight = isLargeText || offer.imageUrl === null ? SMALL_PICTURE_HEIGHT : PICTURE_HEIGHT;
   const coupons = (useCoupons().data ?? []).filter(
     (coupon) => isCouponUsable(coupon) && coupon.productRefs.includes(offer.productRef),
   );
 
   return (
     <>
-      <OfferPicture offer={offer} height={PICTURE_HEIGHT} />
+      <OfferPicture offer={offer} height={pictureHeight} />
       <View>
         <Text
           role="heading"

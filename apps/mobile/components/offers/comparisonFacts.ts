@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 import type { Offer } from '@/services/api/types';
-import { formatShortDate } from '@/utils/dates';
+import { formatEndDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { findBestDiscountIds, findBestValueIds } from '@/utils/offerComparison';
 import { formatDiscount, formatUnitPrice } from '@/utils/offerText';
@@ -23,7 +23,7 @@ export function listComparisonFacts(offers: Offer[]): ComparisonFact[] {
     { label: t('offers.facts.discount'), formatValue: formatDiscount, bestIds: findBestDiscountIds(offers) },
     {
       label: t('offers.facts.validUntil'),
-      formatValue: (offer) => formatShortDate(offer.validTo),
+      formatValue: (offer) => formatEndDate(offer.validFrom, offer.validTo),
       bestIds: [],
     },
   ];

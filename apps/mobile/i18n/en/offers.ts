@@ -19,12 +19,16 @@ export const offers = {
     unitPrice: 'Unit price',
     price: 'Price',
     discount: 'Discount',
-
     validUntil: 'Valid until',
   },
   howItWorks: 'Valid {{period}}. Show your card at the till.',
   extraCoupon: 'Extra {{value}} with a coupon',
-  ended: { title: 'This offer isn’t available', message: 'It has ended, or your store doesn’t have it.' },
+  sheetTitle: 'Offer',
+  ended: {
+    title: 'This offer isn’t available',
+    message: 'It has ended, or your store doesn’t have it.',
+    action: 'See current offers',
+  },
   empty: {
     title: 'No offers for this store right now',
     message: 'Try another store nearby.',
@@ -32,12 +36,14 @@ export const offers = {
   },
   noResults: {
     title: 'No matching offers',
-    message: 'Try another word, or look in all categories.',
+    message: 'Try another word or category.',
     action: 'Show all offers',
   },
   compare: {
     title: 'Compare',
     prompt: 'Choose {{min}} to {{max}} offers',
+    nextPrompt: 'Choose another offer',
+    stop: 'Stop comparing',
     open: 'Compare {{count}} offers',
     limitReached: 'You can compare up to {{max}} offers. Remove one first.',
     bestValue: 'Best value',

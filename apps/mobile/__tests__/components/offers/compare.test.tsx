@@ -35,3 +35,9 @@ test('leads to Offers when fewer than two offers remain', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Browse offers' }));
   expect(await screen.findByLabelText('Search offers')).toBeOnTheScreen();
 });
+
+test('opens an offer, whose title the table may truncate', async () => {
+  await renderComparison(vine, plum);
+  fireEvent.press(await screen.findByText('Vine'));
+  expect(await screen.findByText(/Show your card at the till/)).toBeOnTheScreen();
+});

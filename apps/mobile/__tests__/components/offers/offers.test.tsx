@@ -91,8 +91,14 @@ describe('choosing offers to compare', () => {
 
   test('needs two', async () => {
     await chooseOffers(1);
-    expect(screen.getByText('Choose 2 to 4 offers')).toBeOnTheScreen();
+    expect(screen.getByText('Choose another offer')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Compare/ })).toBeNull();
+  });
+
+  test('ends from the bar, which stays in view while the grid scrolls', async () => {
+    await chooseOffers(2);
+    await press('button', 'Stop comparing');
+    expect(screen.queryByRole('checkbox')).toBeNull();
   });
 
   test('ends on the Android back button', async () => {

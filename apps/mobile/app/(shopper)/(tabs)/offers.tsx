@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { CouponList } from '@/components/coupons/CouponList';
-import { CompareButton } from '@/components/offers/CompareButton';
+import { CompareBar } from '@/components/offers/CompareBar';
 import { OfferGrid } from '@/components/offers/OfferGrid';
 import { OfferSheet } from '@/components/offers/OfferSheet';
 import { OffersHeader } from '@/components/offers/OffersHeader';
@@ -36,7 +36,7 @@ export default function OffersScreen() {
           onChooseStore={openStoreSheet}
         />
       }
-      footer={!isShowingCoupons && selection.isActive && <CompareButton offerIds={selection.offerIds} />}
+      footer={!isShowingCoupons && selection.isActive && <CompareBar selection={selection} />}
     >
       {isShowingCoupons ? (
         <CouponList />
