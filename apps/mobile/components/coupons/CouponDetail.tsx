@@ -18,6 +18,7 @@ import { formatDateRange, formatShortDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 import { CouponExpiry } from './CouponExpiry';
+import { CouponOffers } from './CouponOffers';
 import { CouponStatusBadge } from './CouponStatusBadge';
 
 export function CouponDetail({ coupon }: { coupon: CouponView }) {
@@ -32,15 +33,15 @@ export function CouponDetail({ coupon }: { coupon: CouponView }) {
           title={t('coupons.detail.appliesTo')}
           value={t('coupons.detail.productCount', { count: productRefs.length })}
         />
-        <Row
-          title={t('coupons.detail.minSpend')}
-          value={minSpendCents ? formatMoney(minSpendCents) : t('coupons.detail.noMinSpend')}
-        />
+        {minSpendCents ? (
+          <Row title={t('coupons.detail.minSpend')} value={formatMoney(minSpendCents)} />
+        ) : null}
         {coupon.state !== 'expired' && (
           <Row title={t('coupons.detail.uses')} value={formatCouponUses(coupon)} />
         )}
         <Row title={t('coupons.detail.valid')} value={formatDateRange(validFrom, validTo)} />
       </RowGroup>
+      {isCouponUsable(coupon) && <CouponOffers coupon={coupon} />}
     </>
   );
 }
@@ -69,7 +70,7 @@ function CouponSummary({ coupon }: { coupon: CouponView }) {
         {isUsable && <CouponExpiry validTo={coupon.validTo} />}
         <CouponStatusBadge status={status} />
       </View>
-      <Text variant="footnote" color="muted" align="center">
+      <Text variant="footnote" color="muted" align="center" style={styles.titles}>
         {status === 'expired'
           ? t('coupons.detail.guidance.expired', { date: formatShortDate(coupon.validTo) })
           : t(`coupons.detail.guidance.${status === 'activating' ? 'available' : status}`)}

@@ -17,6 +17,7 @@ import { isCouponUsable, sortCoupons } from '@/utils/couponOrder';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import { CouponCard } from './CouponCard';
+import { CouponCardSkeleton } from './CouponSkeletons';
 
 const SKELETON_CARD_COUNT = 4;
 
@@ -37,9 +38,14 @@ export function CouponList() {
           <CouponCard coupon={item} />
         </View>
       )}
-      skeleton={Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <Skeleton key={index} height={132} />
-      ))}
+      skeleton={
+        <>
+          <Skeleton width="35%" height={12} style={styles.summarySkeleton} />
+          {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+            <CouponCardSkeleton key={index} />
+          ))}
+        </>
+      }
       empty={
         <EmptyState
           illustration="ticket"
@@ -80,5 +86,6 @@ function ActivationSummary({ coupons }: { coupons: CouponView[] }) {
 
 const styles = StyleSheet.create({
   summary: { paddingTop: spacing.sm, paddingBottom: 14 },
+  summarySkeleton: { marginTop: spacing.md, marginBottom: spacing.xs },
   row: { gap: spacing.md, paddingBottom: spacing.md },
 });

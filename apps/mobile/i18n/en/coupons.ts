@@ -18,7 +18,7 @@ export const coupons = {
   states: { activated: 'Activated', waiting: 'Waiting for connection', used_up: 'Used', expired: 'Expired' },
   empty: {
     title: 'No coupons right now',
-    message: 'New ones appear here. Until then, there are offers to be had.',
+    message: 'New ones will appear here.',
     action: 'Browse offers',
   },
   detail: {
@@ -28,16 +28,17 @@ export const coupons = {
     notYetUsed: 'Not yet used',
     conditions: 'Conditions',
     appliesTo: 'Applies to',
-    productCount: { zero: 'Your whole shop', one: '1 product', other: '{{count}} products' },
+    productCount: { zero: 'Your whole shop', one: 'This product', other: '{{count}} selected products' },
     minSpend: 'Minimum spend',
-    noMinSpend: 'None',
     uses: 'Uses',
+    offers: 'Also on offer',
+    offerSaving: 'Now {{price}} · {{amount}} less with this coupon',
     valid: 'Valid',
     guidance: {
       available: 'Activate it, then show your card at the till.',
       activated: 'Show your card at the till to use it.',
       waiting: 'The till can’t see this coupon yet. We’ll activate it as soon as you’re online.',
-      used_up: 'You’ve used this coupon as often as it allows.',
+      used_up: 'This coupon has no uses left.',
       expired: 'This coupon ended on {{date}}.',
     },
     missing: {

@@ -1,4 +1,4 @@
-import { buildCoupon } from '@dev/api/builders';
+import { buildCoupon, buildOffer } from '@dev/api/builders';
 import { getRelativeDate } from '@dev/api/dates';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
@@ -82,6 +82,17 @@ describe('the detail', () => {
     api.data.coupons = [buildCoupon({ id: 'coffee', savedCents })];
     await renderApp('/coupons/coffee');
     expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('leads to an offer that the coupon reduces further', async () => {
+    const offer = buildOffer();
+    api.data.offers = [offer];
+    api.data.coupons = [
+      buildCoupon({ id: 'berries', offerSavings: [{ offerId: offer.id, packSavingCents: 45 }] }),
+    ];
+    await renderApp('/coupons/berries');
+    await press(/€ 0.45 less with this coupon/);
+    expect(await screen.findByText('You save € 1.00')).toBeOnTheScreen();
   });
 
   test('leads to the list when the coupon is gone', async () => {

@@ -2,12 +2,11 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 
 import { CouponAction } from '@/components/coupons/CouponAction';
 import { CouponDetail } from '@/components/coupons/CouponDetail';
+import { CouponDetailSkeleton } from '@/components/coupons/CouponSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useCoupons } from '@/hooks/coupons/useCoupons';
 import { t } from '@/i18n';
 import { isCouponUsable } from '@/utils/couponOrder';
@@ -27,15 +26,7 @@ export default function CouponScreen() {
       resource={coupons}
       onRefresh={coupons.refetch}
     >
-      <ResourceView
-        resource={coupons}
-        skeleton={
-          <>
-            <Skeleton height={300} />
-            <SkeletonRows />
-          </>
-        }
-      >
+      <ResourceView resource={coupons} skeleton={<CouponDetailSkeleton />}>
         {() =>
           coupon ? (
             <CouponDetail coupon={coupon} />
