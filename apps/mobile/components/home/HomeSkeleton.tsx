@@ -1,4 +1,7 @@
+import { CouponCardSkeleton } from '@/components/coupons/CouponSkeletons';
+import { CampaignCardSkeleton } from '@/components/loyalty/CampaignCardSkeleton';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { radii } from '@/theme/layout';
 
 export function HomeSkeleton() {
@@ -6,10 +9,10 @@ export function HomeSkeleton() {
     <>
       <Skeleton height={174} radius={radii.xl} />
       <Skeleton height={22} width="45%" />
-      <Skeleton height={132} />
+      <CouponCardSkeleton />
       <Skeleton height={22} width="35%" />
-      <Skeleton height={110} />
-      <Skeleton height={66} />
+      <CampaignCardSkeleton />
+      <SkeletonRows rowCount={1} />
     </>
   );
 }

@@ -4,15 +4,9 @@ import { CampaignCard } from '@/components/loyalty/CampaignCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { t } from '@/i18n';
 import type { Campaign } from '@/services/api/types';
+import { sortCampaigns } from '@/utils/campaignOrder';
 
 import { Carousel } from './Carousel';
-
-/** Orders unfinished campaigns first, and among them the stamp cards. */
-function compareCampaigns(a: Campaign, b: Campaign): number {
-  return (
-    Number(a.isCompleted) - Number(b.isCompleted) || Number(b.type === 'stamps') - Number(a.type === 'stamps')
-  );
-}
 
 export function RunningCampaigns({ campaigns }: { campaigns: Campaign[] }) {
   const router = useRouter();
@@ -26,7 +20,7 @@ export function RunningCampaigns({ campaigns }: { campaigns: Campaign[] }) {
         action={{ label: t('home.loyalty'), onPress: openLoyalty }}
       />
       <Carousel cardWidth={334}>
-        {[...campaigns].sort(compareCampaigns).map((campaign) => (
+        {sortCampaigns(campaigns).map((campaign) => (
           <CampaignCard key={campaign.id} campaign={campaign} onPress={openLoyalty} />
         ))}
       </Carousel>

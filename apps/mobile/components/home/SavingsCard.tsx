@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { useProfile } from '@/hooks/account/useProfile';
 import { usePoints, useRewards } from '@/hooks/loyalty/useLoyalty';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -31,6 +31,7 @@ function describePeriod(startDate: string, today: string): string {
 export function SavingsCard({ savedCents }: { savedCents: number }) {
   const styles = useStyles();
   const router = useRouter();
+  const { isLargeText } = useTheme();
   const hasIllustration = !useIsNarrow();
   const profile = useProfile().data;
   const today = useToday();
@@ -49,9 +50,17 @@ export function SavingsCard({ savedCents }: { savedCents: number }) {
               {describePeriod(getDateInTimezone(profile.createdAt, profile.retailerTimezone), today)}
             </Text>
           )}
-          <Text variant={savedCents < LONG_AMOUNT_CENTS ? 'display' : 'largeTitle'} color="onBrand">
+          <Text
+            variant={savedCents < LONG_AMOUNT_CENTS && !isLargeText ? 'display' : 'largeTitle'}
+            color="onBrand"
+          >
             {amount}{' '}
-            <Text variant="subheading" weight="medium" color="onBrand" style={styles.savedLabel}>
+            <Text
+              variant={isLargeText ? 'footnote' : 'subheading'}
+              weight="medium"
+              color="onBrand"
+              style={styles.savedLabel}
+            >
               {t('home.saved')}
             </Text>
           </Text>

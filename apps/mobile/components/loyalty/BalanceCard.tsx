@@ -9,6 +9,9 @@ import { t } from '@/i18n';
 import { BORDER_WIDTH, radii, spacing, TOUCH_TARGET } from '@/theme/layout';
 import { formatNumber } from '@/utils/numbers';
 
+/** From this balance on, the largest type no longer fits one line at a width of 320. */
+const LONG_BALANCE = 10_000;
+
 interface BalanceCardProps {
   balance: number;
   onOpenHistory?: () => void;
@@ -21,7 +24,7 @@ export function BalanceCard({ balance, onOpenHistory }: BalanceCardProps) {
     <View style={styles.card}>
       <View style={styles.summary}>
         <View style={styles.texts}>
-          <Text variant="display">
+          <Text variant={balance < LONG_BALANCE ? 'display' : 'title'}>
             {formatNumber(balance)}{' '}
             <Text variant="subheading" weight="medium" style={styles.unit}>
               {t('loyalty.balance.unit', { count: balance })}

@@ -8,9 +8,11 @@ import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useLoyaltyOverview } from '@/hooks/loyalty/useLoyaltyOverview';
 import { t } from '@/i18n';
 import { radii } from '@/theme/layout';
+import { sortCampaigns } from '@/utils/campaignOrder';
 
 import { BalanceCard } from './BalanceCard';
 import { CampaignCard } from './CampaignCard';
+import { CampaignCardSkeleton } from './CampaignCardSkeleton';
 import { RewardCatalogue } from './RewardCatalogue';
 import { VoucherSection } from './VoucherSection';
 
@@ -19,7 +21,7 @@ const showCard = () => router.dismissTo('/card');
 const skeleton = (
   <>
     <Skeleton height={138} radius={radii.xl} />
-    <Skeleton height={140} />
+    <CampaignCardSkeleton />
     <Skeleton height={18} width="30%" />
     <SkeletonRows />
   </>
@@ -37,7 +39,7 @@ export function LoyaltyScreen() {
         {({ balance, campaigns, rewards, vouchers }) => (
           <>
             <BalanceCard balance={balance} onOpenHistory={() => router.push('/points')} />
-            {campaigns.map((campaign) => (
+            {sortCampaigns(campaigns).map((campaign) => (
               <CampaignCard key={campaign.id} campaign={campaign} />
             ))}
             <VoucherSection

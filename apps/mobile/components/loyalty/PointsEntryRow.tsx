@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { AmountRow } from '@/components/savings/AmountRow';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { t } from '@/i18n';
@@ -39,19 +39,18 @@ export function PointsEntryRow({
   const amount = `${isCredit ? '+' : '−'}${formatNumber(Math.abs(delta))}`;
 
   return (
-    <View accessible style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      <Row
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      <AmountRow
         title={title ?? reasonLabel}
         subtitle={title === null ? date : `${reasonLabel} · ${date}`}
         leading={
           !isLargeText && <IconTile icon={REASON_ICONS[reason]} tone={isCredit ? 'earned' : 'neutral'} />
         }
-        trailing={
-          <Text weight="semibold" color={isCredit ? 'earned' : 'text'}>
-            {amount}
-          </Text>
-        }
-      />
+      >
+        <Text weight="semibold" color={isCredit ? 'earned' : 'text'}>
+          {amount}
+        </Text>
+      </AmountRow>
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function RewardTile({ title, imageUrl, isInactive = false, children, trai
         style={[styles.image, isInactive && styles.inactive]}
       />
       <View accessible style={styles.texts}>
-        <Text weight="medium" color={isInactive ? 'muted' : 'text'}>
+        <Text weight="medium" color={isInactive ? 'muted' : 'text'} numberOfLines={3}>
           {title}
         </Text>
         {children}

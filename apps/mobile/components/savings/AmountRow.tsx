@@ -8,16 +8,20 @@ import { spacing } from '@/theme/layout';
 interface AmountRowProps {
   title: string;
   subtitle?: string;
+  /** False shows a title of any length. */
+  isTitleTruncated?: boolean;
+  leading?: ReactNode;
   /** The amount, or a tag in its place. With large text it moves under the title. */
   children: ReactNode;
 }
 
-export function AmountRow({ title, subtitle, children }: AmountRowProps) {
+export function AmountRow({ title, subtitle, isTitleTruncated = true, leading, children }: AmountRowProps) {
   const styles = useStyles();
   return (
     <View accessible style={styles.row}>
+      {leading}
       <View style={styles.titles}>
-        <Text>{title}</Text>
+        <Text numberOfLines={isTitleTruncated ? 3 : undefined}>{title}</Text>
         {subtitle !== undefined && (
           <Text variant="footnote" color="muted">
             {subtitle}

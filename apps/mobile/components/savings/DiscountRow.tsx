@@ -14,10 +14,10 @@ export function formatDiscountAmount({ amountCents }: Discount): string {
   return amountCents === 0 ? t('savings.gift') : formatMoney(amountCents);
 }
 
-export function DiscountRow({ discount }: { discount: Discount }) {
+export function DiscountRow({ discount, isVoided = false }: { discount: Discount; isVoided?: boolean }) {
   return (
     <AmountRow title={formatDiscountTitle(discount)} subtitle={t(`savings.discountType.${discount.type}`)}>
-      <Text weight="semibold" color="savings">
+      <Text weight="semibold" color={isVoided ? 'muted' : 'savings'}>
         {formatDiscountAmount(discount)}
       </Text>
     </AmountRow>

@@ -5,10 +5,9 @@ import { t } from '@/i18n';
 import type { CampaignCredit, Receipt } from '@/services/api/types';
 import { spacing } from '@/theme/layout';
 
-function describeStamp({ title, count, goal }: CampaignCredit): string {
-  return goal !== null && count < goal
-    ? t('savings.stamp', { count, goal })
-    : t('savings.stampCardFull', { title });
+function describeStamp({ title, count, goal }: CampaignCredit, isOnlyStamp: boolean): string {
+  if (goal === null || count >= goal) return t('savings.stampCardFull', { title });
+  return isOnlyStamp ? t('savings.stamp', { count, goal }) : t('savings.namedStamp', { title, count, goal });
 }
 
 /** The points and stamps of one basket. */
@@ -20,7 +19,7 @@ export function EarnedTags({ receipt }: { receipt: Receipt }) {
         <Tag tone="earned" label={t('savings.pointsEarned', { count: receipt.pointsEarned })} />
       )}
       {stamps.map((credit) => (
-        <Tag key={credit.campaignId} tone="earned" label={describeStamp(credit)} />
+        <Tag key={credit.campaignId} tone="earned" label={describeStamp(credit, stamps.length === 1)} />
       ))}
     </View>
   );

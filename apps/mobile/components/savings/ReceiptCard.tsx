@@ -41,9 +41,14 @@ export function ReceiptCard({ receipt }: { receipt: ReceiptSummary }) {
             {receipt.isVoided ? (
               <Tag tone="danger" label={t('savings.voided')} />
             ) : (
-              <Text variant="subheading" color={receipt.savedCents > 0 ? 'savings' : 'muted'}>
-                {formatMoney(receipt.savedCents)}
-              </Text>
+              <View style={styles.amount}>
+                <Text variant="subheading" color={receipt.savedCents > 0 ? 'savings' : 'muted'}>
+                  {formatMoney(receipt.savedCents)}
+                </Text>
+                <Text variant="caption" color="muted">
+                  {t('savings.saved')}
+                </Text>
+              </View>
             )}
           </View>
           <Icon name="chevron-forward" size={18} color="muted" />
@@ -72,6 +77,9 @@ export function ReceiptCard({ receipt }: { receipt: ReceiptSummary }) {
 const useStyles = createStyles(({ isLargeText }) => ({
   card: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xxs },
+  amount: isLargeText
+    ? { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm }
+    : { alignItems: 'flex-end' },
   fill: { flex: 1 },
   line: isLargeText ? {} : { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: isLargeText ? {} : { flex: 1 },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Tag } from '@/components/ui/Tag';
@@ -57,6 +58,7 @@ function LineRow({ line }: { line: ReceiptLine }) {
         line.quantity === 1 ? name : t('savings.titleWithQuantity', { title: name, quantity: line.quantity })
       }
       subtitle={line.isEligible ? undefined : t('savings.receipt.ineligible')}
+      isTitleTruncated={false}
     >
       <View style={styles.prices}>
         {line.payableCents !== line.amountCents && (
@@ -86,6 +88,7 @@ function ReceiptTotals({ receipt }: { receipt: Receipt }) {
           <Text color="savings">{formatMoney(-receipt.voucherCents)}</Text>
         </AmountRow>
       )}
+      <Divider />
       <AmountRow title={t('savings.receipt.paid')}>
         <Text variant="subheading">{formatMoney(receipt.payableCents)}</Text>
       </AmountRow>
@@ -105,7 +108,7 @@ export function ReceiptDetail({ receipt }: { receipt: Receipt }) {
           />
           <RowGroup>
             {receipt.discounts.map((discount) => (
-              <DiscountRow key={discount.sourceId} discount={discount} />
+              <DiscountRow key={discount.sourceId} discount={discount} isVoided={receipt.isVoided} />
             ))}
           </RowGroup>
         </>

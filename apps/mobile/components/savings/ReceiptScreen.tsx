@@ -4,13 +4,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useReceipt } from '@/hooks/savings/useReceipts';
 import { t } from '@/i18n';
 import { hasErrorStatus } from '@/services/api/errors';
 
 import { ReceiptDetail } from './ReceiptDetail';
+import { ReceiptSkeleton } from './SavingsSkeletons';
 
 export function ReceiptScreen({ receiptId }: { receiptId: string }) {
   const router = useRouter();
@@ -30,15 +29,7 @@ export function ReceiptScreen({ receiptId }: { receiptId: string }) {
           action={{ label: t('savings.receipt.notFound.action'), onPress: () => router.replace('/savings') }}
         />
       ) : (
-        <ResourceView
-          resource={receipt}
-          skeleton={
-            <>
-              <Skeleton height={140} />
-              <SkeletonRows rowCount={6} />
-            </>
-          }
-        >
+        <ResourceView resource={receipt} skeleton={<ReceiptSkeleton />}>
           {(data) => <ReceiptDetail receipt={data} />}
         </ResourceView>
       )}

@@ -7,14 +7,13 @@ import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useReceiptHistory } from '@/hooks/savings/useReceipts';
 import { useMonthlySavings, useTotalSavedCents } from '@/hooks/savings/useSavings';
 import { t } from '@/i18n';
-import { radii, spacing } from '@/theme/layout';
+import { spacing } from '@/theme/layout';
 
 import { ReceiptCard } from './ReceiptCard';
+import { SavingsSkeleton } from './SavingsSkeletons';
 import { SavingsSummary } from './SavingsSummary';
 
 export function SavingsScreen() {
@@ -65,15 +64,7 @@ export function SavingsScreen() {
           )}
         />
       ) : (
-        <ResourceView
-          resource={{ ...receipts, refetch: refetchAll }}
-          skeleton={
-            <>
-              <Skeleton height={220} radius={radii.xl} />
-              <SkeletonRows />
-            </>
-          }
-        >
+        <ResourceView resource={{ ...receipts, refetch: refetchAll }} skeleton={<SavingsSkeleton />}>
           {() => emptyState}
         </ResourceView>
       )}

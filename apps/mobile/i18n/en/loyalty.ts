@@ -1,6 +1,6 @@
 export const loyalty = {
   title: 'Loyalty',
-  showCard: 'Show card',
+  showCard: 'Show my card',
   pointCount: { one: '1 point', other: '{{points}} points' },
   balance: {
     unit: { one: 'point', other: 'points' },
@@ -34,7 +34,7 @@ export const loyalty = {
     costAndShortfall: '{{cost}} · {{shortfall}} to go',
     pointsMissing: 'You need {{shortfall}} more',
     emptyTitle: 'No rewards right now',
-    emptyMessage: 'Your points stay yours. Keep showing your card at the till, and check back soon.',
+    emptyMessage: 'Keep collecting points, and check back soon.',
   },
   redeem: {
     title: 'Redeem this reward?',

@@ -4,6 +4,7 @@ export const savings = {
   monthLabel: '{{month}}: {{amount}}',
   chartLabel: 'Savings by month. {{months}}',
   shops: 'Your shops',
+  saved: 'saved',
   moreDiscounts: { one: '1 more saving', other: '{{count}} more savings' },
   voided: 'Cancelled',
   empty: {
@@ -16,6 +17,7 @@ export const savings = {
   gift: 'Gift',
   pointsEarned: { one: '+1 point', other: '+{{count}} points' },
   stamp: 'Stamp {{count}}/{{goal}}',
+  namedStamp: 'Stamp {{count}}/{{goal}} · {{title}}',
   stampCardFull: '{{title}} complete',
   unapplied: {
     title: 'Coupons that didn’t apply',

@@ -54,6 +54,15 @@ describe('a receipt', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('names the campaigns when a basket earned several stamps', async () => {
+    const credit = { type: 'stamps', count: 1, goal: 10, bonusPoints: 0 };
+    await renderReceipt({
+      campaigns: ['Breakfast club', 'Regulars'].map((title) => ({ ...credit, campaignId: title, title })),
+    });
+
+    expect(await screen.findByText('Stamp 1/10 · Breakfast club')).toBeOnTheScreen();
+  });
+
   test('names a line without a title by its reference', async () => {
     await renderReceipt({ lines: [{ ...buildReceipt().lines[0], title: null }] });
 
