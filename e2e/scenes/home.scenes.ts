@@ -1,6 +1,37 @@
-import { defineScenes, DERIVED_STATES } from '../support/scenes';
+import { defineScenes, DERIVED_STATES, type Scene } from '../support/scenes';
+import { rewriteResponse, type FieldRewriter } from '../support/sceneStates';
+
+const corruptTitle: FieldRewriter = (key, value) => (key === 'title' ? {} : value);
+const corruptItems: FieldRewriter = (key, value) => (key === 'items' ? [null] : value);
+
+/** Opens `path` with a malformed campaigns response, which throws during rendering. */
+function createCrashScene(name: string, path: string, rewriteField: FieldRewriter): Scene {
+  return {
+    name,
+    path: async ({ page, api }) => {
+      await page.route(`${api.url}/campaigns`, (route) => rewriteResponse(route, rewriteField));
+      return path;
+    },
+    interact: async ({ page, phone }) => {
+      await page.getByText('Something went wrong').waitFor();
+      // React and the crash reporter log the expected error.
+      phone.problems.length = 0;
+    },
+  };
+}
 
 defineScenes([
   { name: 'home', path: '/', states: DERIVED_STATES },
+  {
+    name: 'home-first-visit',
+    account: 'new',
+    path: async ({ api }) => {
+      await api.send('PATCH', '/me', { isSetupComplete: true });
+      return '/';
+    },
+  },
+  createCrashScene('crash-in-tab', '/', corruptTitle),
+  createCrashScene('crash-in-stack', '/loyalty', corruptTitle),
+  createCrashScene('crash-in-layout', '/', corruptItems),
   { name: 'not-found', path: '/no-such-page' },
 ]);

@@ -3,12 +3,12 @@ import type { Offer } from '@/services/api/types';
 import type { ApiClient } from '../support/ApiClient';
 import { defineScenes, DERIVED_STATES } from '../support/scenes';
 
-/** Returns offers of the shopper's store that are priced per kg. */
-async function fetchOfferIds(api: ApiClient, count: number): Promise<string> {
+/** Returns offers of the shopper's store that are priced per `unit`. */
+async function fetchOfferIds(api: ApiClient, count: number, unit: Offer['unit'] = 'kg'): Promise<string> {
   const { preferredStoreId } = await api.get('/me');
   const offers: Offer[] = (await api.get(`/offers?storeId=${preferredStoreId}`)).items;
   return offers
-    .filter((offer) => offer.unit === 'kg')
+    .filter((offer) => offer.unit === unit)
     .slice(0, count)
     .map((offer) => offer.id)
     .join(',');
@@ -48,14 +48,35 @@ defineScenes([
     },
   },
   {
+    name: 'offers-selection-ready',
+    path: '/offers',
+    interact: async ({ page }) => {
+      await page.getByRole('button', { name: 'Compare' }).click();
+      for (const index of [0, 1, 6]) await page.getByRole('checkbox').nth(index).click();
+    },
+  },
+  {
+    name: 'offers-store-no-results',
+    path: '/offers',
+    interact: async ({ page }) => {
+      await page.getByRole('button', { name: 'Change store' }).click();
+      await page.getByRole('dialog').getByRole('searchbox').fill('Atlantis');
+    },
+  },
+  {
     name: 'offer',
     path: async ({ api }) => `/offers?offerId=${await fetchOfferIds(api, 1)}`,
-    states: ['empty', 'long-text'],
+    states: ['loading', 'empty', 'error', 'long-text'],
   },
   {
     name: 'compare',
     path: async ({ api }) => `/compare?ids=${await fetchOfferIds(api, 3)}`,
     states: DERIVED_STATES,
+  },
+  {
+    name: 'compare-mixed-units',
+    path: async ({ api }) =>
+      `/compare?ids=${await fetchOfferIds(api, 1)},${await fetchOfferIds(api, 1, 'piece')}`,
   },
   { name: 'compare-two', path: async ({ api }) => `/compare?ids=${await fetchOfferIds(api, 2)}` },
   { name: 'compare-four', path: async ({ api }) => `/compare?ids=${await fetchOfferIds(api, 4)}` },

@@ -8,6 +8,22 @@ async function getLatestReceiptPath({ api }: { api: ApiClient }): Promise<string
 
 defineScenes([
   { name: 'savings', path: '/savings', states: DERIVED_STATES },
+  {
+    name: 'receipt-offline-uncached',
+    path: '/savings',
+    interact: async ({ page, phone }) => {
+      await phone.enableAirplaneMode();
+      await page
+        .getByRole('button', { name: /^Damson / })
+        .nth(1)
+        .click();
+    },
+  },
+  {
+    name: 'receipt-totals',
+    path: getLatestReceiptPath,
+    interact: ({ page }) => page.getByText('You paid').evaluate((element) => element.scrollIntoView()),
+  },
   { name: 'receipt', path: getLatestReceiptPath, states: ['loading', 'error', 'offline', 'long-text'] },
   {
     name: 'receipt-voided',

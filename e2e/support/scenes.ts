@@ -21,7 +21,7 @@ interface SceneContext {
   api: ApiClient;
 }
 
-interface Scene {
+export interface Scene {
   name: string;
   /** The route to open. A function runs before the app starts, so it can also prepare data. */
   path: string | ((context: SceneContext) => Promise<string>);
