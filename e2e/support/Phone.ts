@@ -24,7 +24,10 @@ export class Phone {
   static async create(context: BrowserContext, apiUrl: string): Promise<Phone> {
     const phone = new Phone(await context.newPage(), apiUrl);
     phone.recordProblems();
-    await context.addInitScript((url) => Object.assign(window, { apiUrlOverride: url }), apiUrl);
+    await context.addInitScript(
+      (url) => Object.assign(window, { apiUrlOverride: url, isDeveloperPanelHidden: true }),
+      apiUrl,
+    );
     return phone;
   }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,7 +11,14 @@ import { GUTTER, radii } from '@/theme/layout';
 import { ShopperTools } from './ShopperTools';
 import { SignInTools } from './SignInTools';
 
-/** A handle inside the screen's gutter, where no control lies. Automated browsers do not get it. */
+declare global {
+  interface Window {
+    /** Playwright sets this, to keep the handle out of screenshots. */
+    isDeveloperPanelHidden?: boolean;
+  }
+}
+
+/** A handle inside the screen's gutter, where no control lies. */
 export function DeveloperPanel() {
   const styles = useStyles();
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
@@ -23,7 +30,7 @@ export function DeveloperPanel() {
     setIsOpen(true);
   }
 
-  if (Platform.OS === 'web' && navigator.webdriver) return null;
+  if (window.isDeveloperPanelHidden) return null;
   return (
     <>
       <Touchable aria-label="Developer panel" onPress={openPanel} style={styles.handle}>
