@@ -23,6 +23,7 @@ export type Write =
   | { kind: 'leaveList'; listId: string; name: string; userId: string }
   | { kind: 'activateCoupon'; couponId: string; title: string }
   | { kind: 'setFavourite'; recipeId: string; title: string; isFavourite: boolean }
+  | { kind: 'markNotificationRead'; notificationId: string }
   | { kind: 'updateProfile'; changes: ProfileChanges };
 
 export interface RejectedWrite {

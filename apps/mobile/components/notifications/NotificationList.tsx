@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useMarkAllRead } from '@/hooks/notifications/useMarkRead';
+import { useMarkAllRead } from '@/hooks/notifications/useMarkAllRead';
 import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
 import type { PagedResource } from '@/hooks/resource';
 import { t } from '@/i18n';

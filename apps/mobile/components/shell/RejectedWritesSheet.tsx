@@ -10,6 +10,7 @@ import { useWriteQueueStore, type RejectedWrite, type Write } from '@/stores/wri
 function getSubject(write: Write): string {
   if (write.kind === 'putItem') return write.edit.text;
   if (write.kind === 'updateProfile') return t('errors.rejected.profile');
+  if (write.kind === 'markNotificationRead') return t('errors.rejected.notification');
   return 'title' in write ? write.title : write.name;
 }
 

@@ -1,18 +1,17 @@
 import { useCallback } from 'react';
 
+import { useServices } from '@/contexts/ServicesContext';
 import type { NotificationTap } from '@/services/adapters';
 import { setPendingPath } from '@/stores/pendingPathStore';
 
-import { useMarkRead } from './useMarkRead';
-
 /** The pending path opens once the navigator is mounted, so this also works on a cold start. */
 export function useOpenNotification(): (notification: NotificationTap) => void {
-  const { mutate: markRead } = useMarkRead();
+  const { writeQueue } = useServices();
   return useCallback(
     ({ id, path }) => {
-      markRead(id);
+      writeQueue.enqueue([{ kind: 'markNotificationRead', notificationId: id }]);
       setPendingPath(path);
     },
-    [markRead],
+    [writeQueue],
   );
 }

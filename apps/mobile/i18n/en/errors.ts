@@ -9,6 +9,7 @@ export const errors = {
     title: { one: 'A change wasn’t saved', other: '{{count}} changes weren’t saved' },
     acknowledge: 'OK',
     profile: 'Your profile',
+    notification: 'Marking a notification as read',
     listUnavailable: 'The list was deleted, or you’re no longer a member.',
   },
   unknown: 'Something went wrong. Please try again.',

@@ -1,12 +1,14 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Api } from '@/services/api';
 import { hasErrorStatus, isPermanentRejection } from '@/services/api/errors';
-import type { Coupon, Profile } from '@/services/api/types';
+import type { Coupon, NotificationPage, Profile } from '@/services/api/types';
 import { cacheItem, cacheList, uncacheList } from '@/services/cache/listCache';
 import { updateCachedData } from '@/services/cache/queryClient';
 import { queryKeys } from '@/services/cache/queryKeys';
 import type { Write } from '@/stores/writeQueueStore';
+
+import { applyReadMarks } from './notificationOverlay';
 
 /** A repeated removal answers 404, which is the state that the shopper asked for. */
 function ignoreNotFound(error: unknown): void {
@@ -17,6 +19,7 @@ function ignoreNotFound(error: unknown): void {
 function getSourceQueryKey(write: Write): QueryKey {
   if (write.kind === 'activateCoupon') return queryKeys.coupons;
   if (write.kind === 'setFavourite') return queryKeys.recipes;
+  if (write.kind === 'markNotificationRead') return queryKeys.notifications;
   return write.kind === 'updateProfile' ? queryKeys.stores : queryKeys.lists;
 }
 
@@ -52,6 +55,13 @@ export function createWriteSender(api: Api, queryClient: QueryClient): (write: W
           ...recipeIds.filter((recipeId) => recipeId !== write.recipeId),
           ...(write.isFavourite ? [write.recipeId] : []),
         ]);
+      case 'markNotificationRead':
+        await api.markNotificationsRead([write.notificationId]);
+        return updateCachedData<InfiniteData<NotificationPage>>(
+          queryClient,
+          queryKeys.notifications,
+          (inbox) => inbox && { ...inbox, pages: applyReadMarks(inbox.pages, [write.notificationId]) },
+        );
       case 'updateProfile': {
         const profile = await api.updateProfile(write.changes);
         return updateCachedData<Profile>(queryClient, queryKeys.profile, () => profile);

@@ -1,5 +1,5 @@
 import { buildNotification } from '@dev/api/builders';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { api } from '@/__tests__/support/api';
 import { renderApp, renderWithServices } from '@/__tests__/support/render';
@@ -36,6 +36,19 @@ test('pressing a notification marks it as read before the server answers', async
   await userEvent.press(await screen.findByText('Breakfast club'));
 
   expect(await screen.findByText('You’re up to date')).toBeOnTheScreen();
+});
+
+test('a notification pressed offline is marked as read on the next connection', async () => {
+  api.data.notifications = [buildNotification({ title: 'Breakfast club' })];
+  const restoreRoute = api.failRoute('POST /me/notifications/read', 'network');
+  const { services } = await renderWithServices(<InboxScreen />);
+  await userEvent.press(await screen.findByText('Breakfast club'));
+  await waitFor(() => expect(api.getRequests('POST /me/notifications/read')).not.toEqual([]));
+
+  restoreRoute();
+  act(() => services.writeQueue.flush());
+
+  await waitFor(() => expect(api.data.notifications[0].isRead).toBe(true));
 });
 
 test('"Mark all as read" includes pages that are not loaded', async () => {
