@@ -4,12 +4,12 @@ import { rewriteResponse, type FieldRewriter } from '../support/sceneStates';
 const corruptTitle: FieldRewriter = (key, value) => (key === 'title' ? {} : value);
 const corruptItems: FieldRewriter = (key, value) => (key === 'items' ? [null] : value);
 
-/** Opens `path` with a malformed campaigns response, which throws during rendering. */
-function createCrashScene(name: string, path: string, rewriteField: FieldRewriter): Scene {
+/** Opens `path` with a malformed response from `apiPath`, which throws during rendering. */
+function createCrashScene(name: string, path: string, apiPath: string, rewriteField: FieldRewriter): Scene {
   return {
     name,
     path: async ({ page, api }) => {
-      await page.route(`${api.url}/campaigns`, (route) => rewriteResponse(route, rewriteField));
+      await page.route(api.url + apiPath, (route) => rewriteResponse(route, rewriteField));
       return path;
     },
     interact: async ({ page, phone }) => {
@@ -30,8 +30,8 @@ defineScenes([
       return '/';
     },
   },
-  createCrashScene('crash-in-tab', '/', corruptTitle),
-  createCrashScene('crash-in-stack', '/loyalty', corruptTitle),
-  createCrashScene('crash-in-layout', '/', corruptItems),
+  createCrashScene('crash-in-tab', '/', '/campaigns', corruptTitle),
+  createCrashScene('crash-in-stack', '/loyalty', '/rewards', corruptTitle),
+  createCrashScene('crash-in-layout', '/', '/campaigns', corruptItems),
   { name: 'not-found', path: '/no-such-page' },
 ]);
