@@ -59,9 +59,9 @@ export function formatShortMonth(date: string): string {
   return formatMonthName(date).slice(0, 3);
 }
 
-/** Formats a date as `17 Jan`. */
+/** Formats a date as `17 Jan`, with a no-break space. */
 export function formatShortDate(date: string): string {
-  return `${Number(date.slice(8))} ${formatShortMonth(date)}`;
+  return `${Number(date.slice(8))}\u00a0${formatShortMonth(date)}`;
 }
 
 /** Formats a date as `17 Jan 2027`. */

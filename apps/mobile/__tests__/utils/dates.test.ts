@@ -28,19 +28,19 @@ test.each([
 });
 
 test.each([
-  ['2027-01-17', '2027-01-17', '17 Jan'],
-  ['2027-01-04', '2027-01-17', '4–17 Jan'],
-  ['2027-08-28', '2027-09-03', '28 Aug – 3 Sep'],
-  ['2026-12-28', '2027-01-03', '28 Dec – 3 Jan'],
-  ['2027-01-04', '2035-12-31', '4 Jan 2027 – 31 Dec 2035'],
+  ['2027-01-17', '2027-01-17', '17\u00a0Jan'],
+  ['2027-01-04', '2027-01-17', '4–17\u00a0Jan'],
+  ['2027-08-28', '2027-09-03', '28\u00a0Aug – 3\u00a0Sep'],
+  ['2026-12-28', '2027-01-03', '28\u00a0Dec – 3\u00a0Jan'],
+  ['2027-01-04', '2035-12-31', '4\u00a0Jan 2027 – 31\u00a0Dec 2035'],
 ])('formatDateRange formats %s to %s as %s', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate)).toBe(expected);
 });
 
 test('formatFullDate includes the year', () => {
-  expect(formatFullDate('2027-12-01')).toBe('1 Dec 2027');
+  expect(formatFullDate('2027-12-01')).toBe('1\u00a0Dec 2027');
 });
 
 test('formatDateTime uses the given timezone for date and time', () => {
-  expect(formatDateTime('2027-01-16T23:05:00Z', 'Europe/Berlin')).toBe('17 Jan, 00:05');
+  expect(formatDateTime('2027-01-16T23:05:00Z', 'Europe/Berlin')).toBe('17\u00a0Jan, 00:05');
 });

@@ -56,7 +56,8 @@ export function Row({
           <Text
             variant="footnote"
             color="muted"
-            numberOfLines={isLargeText ? undefined : 1}
+            align={isLargeText ? 'left' : 'right'}
+            numberOfLines={isLargeText ? undefined : 2}
             style={styles.value}
           >
             {value}
@@ -89,5 +90,5 @@ const useStyles = createStyles(({ isLargeText }) => ({
   },
   body: isLargeText ? { flex: 1 } : { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: isLargeText ? {} : { flex: 1 },
-  value: isLargeText ? {} : { maxWidth: '55%' },
+  value: isLargeText ? {} : { maxWidth: '50%' },
 }));

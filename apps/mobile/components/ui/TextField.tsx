@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { BORDER_WIDTH, CONTROL_HEIGHT, radii, spacing } from '@/theme/layout';
 
@@ -29,6 +29,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const note = error ?? hint;
   useAnnouncement(error);
@@ -39,7 +40,7 @@ export function TextField({
         {label}
       </Text>
       <View style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}>
-        {icon && <Icon name={icon} size={18} color="muted" />}
+        {icon && !isLargeText && <Icon name={icon} size={18} color="muted" />}
         <TextInput
           aria-label={label}
           accessibilityHint={note}

@@ -32,7 +32,7 @@ export const coupons = {
     minSpend: 'Minimum spend',
     uses: 'Uses',
     offers: 'Also on offer',
-    offerSaving: 'Now {{price}} · {{amount}} less with this coupon',
+    offerSaving: '{{price}} · This coupon saves another {{amount}}',
     valid: 'Valid',
     guidance: {
       available: 'Activate it, then show your card at the till.',

@@ -91,7 +91,7 @@ describe('the detail', () => {
       buildCoupon({ id: 'berries', offerSavings: [{ offerId: offer.id, packSavingCents: 45 }] }),
     ];
     await renderApp('/coupons/berries');
-    await press(/€ 0.45 less with this coupon/);
+    await press(/saves another € 0.45/);
     expect(await screen.findByText('You save € 1.00')).toBeOnTheScreen();
   });
 
