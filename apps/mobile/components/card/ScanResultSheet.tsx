@@ -74,7 +74,7 @@ export function ScanResultSheet({ isEnabled }: { isEnabled: boolean }) {
 
   function openReceipt(): void {
     closeSheet();
-    router.push(`/receipts/${receipt?.id}`);
+    router.navigate(`/receipts/${receipt?.id}`);
   }
 
   const actions = (

@@ -38,7 +38,7 @@ export function CouponCard({ coupon }: { coupon: CouponView }) {
   return (
     <View style={styles.ticket}>
       <Card isPadded={false} style={styles.card}>
-        <Touchable onPress={() => router.push(`/coupons/${coupon.id}`)} style={styles.link}>
+        <Touchable onPress={() => router.navigate(`/coupons/${coupon.id}`)} style={styles.link}>
           <RemoteImage
             url={coupon.imageUrl}
             placeholderIcon="ticket-outline"

@@ -39,7 +39,7 @@ export function HomeHeader() {
 
   return (
     <View style={styles.header}>
-      <Touchable aria-label={t('home.settings')} onPress={() => router.push('/settings')}>
+      <Touchable aria-label={t('home.settings')} onPress={() => router.navigate('/settings')}>
         <Avatar firstName={firstName} />
       </Touchable>
       {!isLargeText && greeting}
@@ -47,7 +47,7 @@ export function HomeHeader() {
         <IconButton
           icon="notifications-outline"
           label={t('home.notifications', { count: unreadCount })}
-          onPress={() => router.push('/notifications')}
+          onPress={() => router.navigate('/notifications')}
         />
         {unreadCount > 0 && <View style={styles.unreadMark} />}
       </View>

@@ -12,7 +12,7 @@ export function RunningCampaigns({ campaigns }: { campaigns: Campaign[] }) {
   const router = useRouter();
   if (campaigns.length === 0) return null;
 
-  const openLoyalty = () => router.push('/loyalty');
+  const openLoyalty = () => router.navigate('/loyalty');
   return (
     <>
       <SectionHeader

@@ -41,7 +41,7 @@ export function SavingsCard({ savedCents }: { savedCents: number }) {
     <BrandCard style={styles.card}>
       <Touchable
         aria-label={t('home.savingsLabel', { amount })}
-        onPress={() => router.push('/savings')}
+        onPress={() => router.navigate('/savings')}
         style={styles.savings}
       >
         <View style={styles.savingsText}>
@@ -86,7 +86,7 @@ function PointsRow() {
   const readyCount = rewards.filter((reward) => reward.pointCost <= (balance ?? 0)).length;
 
   return (
-    <Touchable onPress={() => router.push('/loyalty')} style={styles.points}>
+    <Touchable onPress={() => router.navigate('/loyalty')} style={styles.points}>
       <View style={styles.inline}>
         <Icon name="star" size={18} color="stamp" />
         <Text variant="subheading" color="onBrand" style={styles.balance}>

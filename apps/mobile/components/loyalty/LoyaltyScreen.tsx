@@ -38,7 +38,7 @@ export function LoyaltyScreen() {
       <ResourceView resource={overview} skeleton={skeleton}>
         {({ balance, campaigns, rewards, vouchers }) => (
           <>
-            <BalanceCard balance={balance} onOpenHistory={() => router.push('/points')} />
+            <BalanceCard balance={balance} onOpenHistory={() => router.navigate('/points')} />
             {sortCampaigns(campaigns).map((campaign) => (
               <CampaignCard key={campaign.id} campaign={campaign} />
             ))}

@@ -26,7 +26,7 @@ export function CompareBar({ selection: { offerIds, toggleActive } }: { selectio
       {isReady ? (
         <Button
           label={t('offers.compare.open', { count: offerIds.length })}
-          onPress={() => router.push({ pathname: '/compare', params: { ids: offerIds.join(',') } })}
+          onPress={() => router.navigate({ pathname: '/compare', params: { ids: offerIds.join(',') } })}
           style={styles.fill}
         />
       ) : (

@@ -110,7 +110,7 @@ function OfferDetail({ offer, onClose }: { offer: Offer; onClose: () => void }) 
               }
               onPress={() => {
                 onClose();
-                router.push(`/coupons/${coupon.id}`);
+                router.navigate(`/coupons/${coupon.id}`);
               }}
             />
           ))}

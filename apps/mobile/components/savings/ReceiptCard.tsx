@@ -28,7 +28,7 @@ export function ReceiptCard({ receipt }: { receipt: ReceiptSummary }) {
   const unlistedCount = redemptions.length - MAX_LISTED_DISCOUNTS;
 
   return (
-    <Touchable onPress={() => router.push(`/receipts/${receipt.id}`)}>
+    <Touchable onPress={() => router.navigate(`/receipts/${receipt.id}`)}>
       <Card style={styles.card}>
         <View style={styles.header}>
           <View style={[styles.line, styles.fill]}>

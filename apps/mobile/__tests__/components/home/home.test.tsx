@@ -11,7 +11,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import HomeScreen from '@/app/(shopper)/(tabs)/index';
 
 import { api } from '../../support/api';
-import { renderWithServices } from '../../support/render';
+import { renderApp, renderWithServices } from '../../support/render';
 
 const renderHome = () => renderWithServices(<HomeScreen />);
 
@@ -25,6 +25,15 @@ test('shows the total savings', async () => {
   api.data.redemptions = [buildRedemption({ savedCents: 2340 })];
   await renderHome();
   expect(await screen.findByText('€ 23.40 saved')).toBeOnTheScreen();
+});
+
+test('a double tap opens one screen', async () => {
+  await renderApp('/');
+  const badge = await screen.findByRole('button', { name: /Savings history/ });
+  fireEvent.press(badge);
+  fireEvent.press(badge);
+  await screen.findByText('No savings yet');
+  expect(screen.getAllByLabelText('Back', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 test('names the year of an old account', async () => {
