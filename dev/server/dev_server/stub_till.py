@@ -72,7 +72,7 @@ def build_basket_lines(user_id: UUID, store: Store, scanned_at: datetime) -> lis
         if offer := offers.get(product_ref):
             quantity = generator.choice((1, 1, 2))
             amount_cents = offer.regular_price_cents * quantity
-            lines.append(BasketLine(product_ref, Decimal(quantity), amount_cents, title=offer.title[:200]))
+            lines.append(BasketLine(product_ref, Decimal(quantity), amount_cents, title=offer.title))
     return [*lines, *generator.sample(REGULAR_LINES, 3), DEPOSIT_LINE]
 
 

@@ -3,13 +3,22 @@ from decimal import Decimal
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StrictBool, StrictInt, WithJsonSchema, model_validator
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    Field,
+    StrictBool,
+    StrictInt,
+    WithJsonSchema,
+    model_validator,
+)
 
 from damson.core.schemas import Schema, Text
 from damson.savings.schemas import BasketDetails
 
 MAX_LINE_COUNT = 1000
 MAX_LINE_CENTS = 10_000_000
+MAX_TITLE_LENGTH = 200
 MAX_QUANTITY = 100_000
 
 Reference = Annotated[Text, Field(min_length=1, max_length=100)]
@@ -27,9 +36,16 @@ Quantity = Annotated[
 ]
 
 
+def clean_title(title: str) -> str | None:
+    """A title is only displayed, so it is never a reason to refuse a paid basket."""
+    return title.replace("\x00", "").strip()[:MAX_TITLE_LENGTH] or None
+
+
 class TillLine(Schema):
     product_ref: Reference
-    title: Annotated[Text, Field(max_length=200)] | None = None
+    title: Annotated[str, AfterValidator(clean_title)] | None = Field(
+        default=None, description="Truncated to 200 characters."
+    )
     quantity: Quantity
     amount_cents: StrictInt = Field(
         ge=-MAX_LINE_CENTS,

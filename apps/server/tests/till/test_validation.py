@@ -63,7 +63,6 @@ def test_invalid_field_is_named(till, shopper, field, value):
         ("amountCents", 9.98),
         ("amountCents", 10_000_001),
         ("productRef", ""),
-        ("title", "\x00"),
         ("isEligible", "no"),
     ],
 )
@@ -78,6 +77,11 @@ def test_eligible_line_cannot_be_negative(till, shopper, line):
 
 def test_ineligible_line_may_have_a_negative_quantity(till, shopper):
     assert till.quote(shopper, build_line(-100, quantity=-4, isEligible=False)).json["payableCents"] == -100
+
+
+@pytest.mark.parametrize(("title", "expected"), [("ü" * 201, "ü" * 200), ("", None), ("Milk  \x00", "Milk")])
+def test_title_is_cleaned_instead_of_refused(till, shopper, title, expected):
+    assert till.quote(shopper, build_line(100, title=title)).json["lines"][0]["title"] == expected
 
 
 def test_line_count_is_limited(till, shopper):
