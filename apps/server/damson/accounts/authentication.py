@@ -11,6 +11,7 @@ from damson.accounts.models import Session
 from damson.accounts.sessions import build_refresh_token_filter
 from damson.accounts.tokens import TokenClaims, read_claims
 from damson.core.clock import get_now
+from damson.core.content import SELECT_CONTENT_VERSION
 from damson.core.database import db, execute_plain
 
 
@@ -19,13 +20,15 @@ class Shopper:
     id: UUID
     session_id: UUID
     claims: TokenClaims
+    # Read together with an access token's session, so that cached content costs no second statement.
+    content_version: UUID | None = None
 
 
 shopper_auth = HTTPTokenAuth(name="AccessToken", description="A shopper's access token.")
 refresh_auth = HTTPTokenAuth(name="RefreshToken", description="A shopper's refresh token.")
 session_auth = HTTPTokenAuth(name="AccessOrRefreshToken", description="Either token of a shopper's session.")
 
-SELECT_SESSION_USER_ID = select(Session.user_id).where(
+SELECT_SESSION = select(Session.user_id, SELECT_CONTENT_VERSION.scalar_subquery()).where(
     Session.id == bindparam("session_id"), Session.expires_at > bindparam("now")
 )
 
@@ -36,8 +39,11 @@ def authenticate_access_token(token: str) -> Shopper | None:
     if claims is None or claims.token_type != "access":
         return None
     parameters = {"session_id": claims.session_id, "now": get_now()}
-    user_id = execute_plain(SELECT_SESSION_USER_ID, parameters).scalar()
-    return Shopper(user_id, claims.session_id, claims) if user_id else None
+    row = execute_plain(SELECT_SESSION, parameters).first()
+    if row is None:
+        return None
+    user_id, content_version = row
+    return Shopper(user_id, claims.session_id, claims, content_version)
 
 
 def authenticate_refresh_token(token: str) -> Shopper | None:

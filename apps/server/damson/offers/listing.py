@@ -5,7 +5,7 @@ from uuid import UUID
 
 from damson.core.clock import get_today
 from damson.core.compressed_body import CompressedBody
-from damson.core.content import ContentCache, get_content_version
+from damson.core.content import ContentCache
 from damson.offers.schemas import Offer
 from damson.offers.service import list_valid_offers
 
@@ -39,5 +39,5 @@ class OfferListing:
 _listings = ContentCache(OfferListing, max_entries=2)
 
 
-def get_offers_body(store_id: UUID | None) -> CompressedBody:
-    return _listings.get(get_content_version(), get_today()).get_body(store_id)
+def get_offers_body(content_version: UUID | None, store_id: UUID | None) -> CompressedBody:
+    return _listings.get(content_version, get_today()).get_body(store_id)

@@ -7,7 +7,7 @@ from flask import Response
 from damson.accounts.authentication import get_shopper, shopper_auth
 from damson.core.clock import get_today
 from damson.core.compressed_body import NOT_MODIFIED_RESPONSE, CompressedBody
-from damson.core.content import ContentCache, get_content_version
+from damson.core.content import ContentCache
 from damson.core.database import db
 from damson.recipes import service
 from damson.recipes.schemas import FavouriteCollection, RecipeCollection
@@ -29,7 +29,7 @@ _recipe_bodies = ContentCache(build_recipes_body, max_entries=1)
 @blueprint.doc(responses=NOT_MODIFIED_RESPONSE)
 def list_recipes() -> Response:
     """List the recipes by title, with their ingredients"""
-    return _recipe_bodies.get(get_content_version(), get_today()).build_response()
+    return _recipe_bodies.get(get_shopper().content_version, get_today()).build_response()
 
 
 @blueprint.get("/me/favourites")

@@ -48,7 +48,7 @@ def test_recipe_is_listed_with_its_ingredients_by_position(shopper, create_recip
     ]
 
 
-def test_collection_takes_four_statements_for_any_number_of_recipes(
+def test_collection_takes_three_statements_for_any_number_of_recipes(
     shopper, create_recipe, record_statements
 ):
     for _ in range(4):
@@ -57,7 +57,7 @@ def test_collection_takes_four_statements_for_any_number_of_recipes(
     with record_statements() as statements:
         shopper.client.get("/recipes")
 
-    assert len(statements) == 4
+    assert len(statements) == 3
 
 
 @pytest.mark.parametrize(
