@@ -56,7 +56,7 @@ test('shows the voucher and the new balance after confirmation', async () => {
   await pressButton(REDEEM_LABEL);
   await pressButton(CONFIRM_LABEL);
 
-  await waitFor(() => expect(screen.queryByText('Redeem this reward?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Redeem this reward?')).not.toBeOnTheScreen());
   expect(screen.getByText('Ready')).toBeOnTheScreen();
   expect(screen.getByText('10 points')).toBeOnTheScreen();
 });

@@ -99,7 +99,7 @@ describe('with an unsent edit', () => {
     api.failRoute('PATCH /me', 'network');
     await renderWithServices(<SettingsScreen />);
     await saveFirstName('Marianne');
-    await waitFor(() => expect(screen.queryByLabelText('First name (optional)')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('First name (optional)')).not.toBeOnTheScreen());
     await pressButton('Sign out');
   });
 
