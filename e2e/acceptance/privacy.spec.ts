@@ -8,6 +8,7 @@ const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStor
 
 async function signOut(page: Page) {
   await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'E-mail me a code' })).toBeVisible();
 }
 

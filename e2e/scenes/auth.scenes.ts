@@ -23,6 +23,17 @@ defineScenes([
     account: 'none',
     interact: ({ page }) => requestCode(page, 'mara@example'),
   },
+  { name: 'welcome-invited', path: '/join/K7MQ4XWP', account: 'none' },
+  {
+    name: 'welcome-offline',
+    path: '/welcome',
+    account: 'none',
+    async interact({ page, phone }) {
+      await phone.enableAirplaneMode();
+      await requestCode(page);
+      await expect(page.getByRole('alert')).toBeVisible();
+    },
+  },
   {
     name: 'welcome-expired',
     path: '/settings',
@@ -60,6 +71,16 @@ defineScenes([
     path: '/password',
     account: 'none',
     interact: ({ page }) => submitUnknownPassword(page),
+  },
+  {
+    name: 'password-code',
+    path: '/password',
+    account: 'none',
+    async interact({ page }) {
+      await submitUnknownPassword(page);
+      await page.getByRole('dialog').getByRole('button', { name: 'E-mail me a code' }).click();
+      await expect(page.getByLabel('6-digit code')).toBeVisible();
+    },
   },
   { name: 'setup', path: '/', account: 'new' },
   {

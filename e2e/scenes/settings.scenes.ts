@@ -24,8 +24,9 @@ defineScenes([
     states: ['offline'],
     interact: ({ page }) => pressButton(page, 'Replace my card code'),
   },
+  { name: 'settings-sign-out', path: '/settings', interact: ({ page }) => pressButton(page, 'Sign out') },
   {
-    name: 'settings-sign-out',
+    name: 'settings-sign-out-unsent',
     path: '/settings',
     async interact({ page, phone }) {
       await phone.enableAirplaneMode();
@@ -35,6 +36,15 @@ defineScenes([
     },
   },
   { name: 'settings-password', path: '/settings/password', states: ['offline'] },
+  {
+    name: 'settings-first-password',
+    account: 'new',
+    async path({ api }) {
+      await api.send('PATCH', '/me', { isSetupComplete: true });
+      return '/settings/password';
+    },
+    interact: ({ page }) => pressButton(page, 'Save password'),
+  },
   { name: 'settings-delete-account', path: '/settings/delete-account', states: ['offline', 'long-text'] },
   { name: 'notifications', path: '/notifications', states: DERIVED_STATES },
 ]);

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useCodeSignIn, useRequestCode } from '@/hooks/auth/useSignIn';
 import { t } from '@/i18n';
 import { describeError } from '@/services/api/errorMessages';
@@ -66,7 +67,6 @@ export function CodeScreen() {
   // A link can open this route although no code has been requested.
   if (resendAt === null) return <Redirect href="/welcome" />;
 
-  const message = t('auth.code.message', { email });
   return (
     <Screen
       header={<StepHeader />}
@@ -78,11 +78,13 @@ export function CodeScreen() {
         />
       }
     >
-      <StepIntro
-        illustration="envelope"
-        title={t('auth.code.title')}
-        message={password ? `${message} ${t('auth.code.passwordNote')}` : message}
-      />
+      <StepIntro illustration="envelope" title={t('auth.code.title')}>
+        <View accessible>
+          <Text color="muted">{t('auth.code.message')}</Text>
+          <Text weight="medium">{email}</Text>
+        </View>
+        {password !== undefined && <Text color="muted">{t('auth.code.passwordNote')}</Text>}
+      </StepIntro>
       <CodeInput value={field.value} isInvalid={fieldState.invalid} onChangeText={enterCode} />
       <FormError message={fieldState.error?.message} />
       <View style={styles.actions}>
@@ -93,6 +95,9 @@ export function CodeScreen() {
           isCompact
           onPress={() => void pasteCode()}
         />
+        <Text variant="footnote" color="muted">
+          {t('auth.code.help')}
+        </Text>
         <ResendCode
           key={resendAt}
           resendAt={resendAt}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Illustration, type IllustrationName } from '@/components/ui/Illustration';
@@ -9,10 +10,11 @@ import { radii, spacing } from '@/theme/layout';
 interface StepIntroProps {
   illustration: IllustrationName;
   title: string;
-  message?: string;
+  /** Further lines below the title. */
+  children?: ReactNode;
 }
 
-export function StepIntro({ illustration, title, message }: StepIntroProps) {
+export function StepIntro({ illustration, title, children }: StepIntroProps) {
   const styles = useStyles();
   const hasSpareHeight = useHasSpareHeight();
   return (
@@ -25,7 +27,7 @@ export function StepIntro({ illustration, title, message }: StepIntroProps) {
       <Text role="heading" variant="largeTitle">
         {title}
       </Text>
-      {message !== undefined && <Text color="muted">{message}</Text>}
+      {children}
     </View>
   );
 }

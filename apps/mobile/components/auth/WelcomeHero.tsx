@@ -54,5 +54,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomRightRadius: spacing.xxl,
     backgroundColor: colors.primaryTint,
   },
-  frame: { flexGrow: 1, minHeight: 120, marginTop: spacing.lg },
+  frame: { flexGrow: 1, minHeight: 88, marginTop: spacing.md },
 }));

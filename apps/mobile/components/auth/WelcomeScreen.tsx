@@ -9,8 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { useExpiredSession } from '@/hooks/auth/useExpiredSession';
-import { useRequestCode } from '@/hooks/auth/useSignIn';
 import { useHasSpareHeight } from '@/hooks/useHasSpareHeight';
+import { useRequestCode } from '@/hooks/auth/useSignIn';
+import { useHasPendingInvite } from '@/hooks/lists/useInviteLink';
 import { t } from '@/i18n';
 import { describeError } from '@/services/api/errorMessages';
 import { resetSignIn } from '@/stores/signInStore';
@@ -22,16 +23,21 @@ import { WelcomeHero } from './WelcomeHero';
 
 export function WelcomeScreen() {
   const styles = useStyles();
-  const { fontScale } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const router = useRouter();
   const expiredSession = useExpiredSession();
   const hasSpareHeight = useHasSpareHeight();
+  const hasPendingInvite = useHasPendingInvite();
   const requestCode = useRequestCode();
   const { control, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: expiredSession?.email ?? '' },
   });
+
+  const greeting = expiredSession ? 'expired' : hasPendingInvite ? 'invited' : 'welcome';
+  // The e-mail field, and after an expiry the way to the cached card, matter more than the picture.
+  const hasHero = expiredSession ? hasSpareHeight : !isLargeText;
 
   const submitEmail = handleSubmit((values) =>
     requestCode.mutate(values, {
@@ -54,23 +60,21 @@ export function WelcomeScreen() {
       style={styles.screen}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
     >
-      {/* The way to the cached card has to be visible without scrolling. */}
-      {expiredSession && !hasSpareHeight ? <View style={{ height: insets.top }} /> : <WelcomeHero />}
+      {hasHero ? <WelcomeHero /> : <View style={{ height: insets.top }} />}
       <View style={styles.form}>
         <View style={styles.intro}>
           <Text variant="subheading" color="primary">
             {t('auth.welcome.brand')}
           </Text>
           <Text role="heading" variant="largeTitle">
-            {expiredSession ? t('auth.expired.title') : t('auth.welcome.title')}
+            {t(`auth.${greeting}.title`)}
           </Text>
-          <Text color="muted">
-            {expiredSession ? t('auth.expired.subtitle') : t('auth.welcome.subtitle')}
-          </Text>
+          <Text color="muted">{t(`auth.${greeting}.subtitle`)}</Text>
         </View>
         <EmailField
           control={control}
           name="email"
+          hint={expiredSession ? undefined : t('auth.welcome.emailHint')}
           enterKeyHint="send"
           onSubmitEditing={() => void submitEmail()}
         />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
@@ -7,16 +8,19 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useDeleteAccount } from '@/hooks/settings/useAccountActions';
 import { useOfflineReason } from '@/hooks/settings/useOfflineReason';
 import { t } from '@/i18n';
 import { describeError } from '@/services/api/errorMessages';
+import { spacing } from '@/theme/layout';
 import { normalizeText } from '@/utils/text';
 
 import { OwnedSharedLists } from './OwnedSharedLists';
 
 export function DeleteAccountScreen() {
+  const { isLargeText } = useTheme();
   const email = useProfile().data?.email ?? '';
   const deleteAccount = useDeleteAccount();
   const offlineReason = useOfflineReason();
@@ -24,19 +28,36 @@ export function DeleteAccountScreen() {
   const word = t('settings.deletion.confirmationWord');
   const isConfirmed = normalizeText(confirmation) === normalizeText(word);
 
+  // Pinned with the button that it enables, unless large text would leave no room for the rest.
+  const confirmationField = (
+    <TextField
+      label={t('settings.deletion.confirmationLabel', { word })}
+      value={confirmation}
+      onChangeText={setConfirmation}
+      error={deleteAccount.error ? describeError(deleteAccount.error) : undefined}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+    />
+  );
+
   return (
     <Screen
       header={<ScreenHeader title={t('settings.deletion.title')} backFallback="/settings" />}
       footer={
-        <Button
-          label={t('settings.deletion.submit')}
-          variant="danger"
-          isPending={deleteAccount.isPending}
-          disabledReason={
-            offlineReason ?? (isConfirmed ? undefined : t('settings.deletion.unconfirmed', { word }))
-          }
-          onPress={() => deleteAccount.mutate()}
-        />
+        <View style={styles.footer}>
+          {!isLargeText && confirmationField}
+          <Button
+            label={t('settings.deletion.submit')}
+            variant="danger"
+            isPending={deleteAccount.isPending}
+            disabledReason={
+              offlineReason ?? (isConfirmed ? undefined : t('settings.deletion.unconfirmed', { word }))
+            }
+            onPress={() => deleteAccount.mutate()}
+          />
+        </View>
       }
     >
       <Text color="muted">{t('settings.deletion.message', { email })}</Text>
@@ -47,16 +68,11 @@ export function DeleteAccountScreen() {
         <Row icon="list-outline" title={t('settings.deletion.lists')} />
       </RowGroup>
       <OwnedSharedLists />
-      <TextField
-        label={t('settings.deletion.confirmationLabel', { word })}
-        value={confirmation}
-        onChangeText={setConfirmation}
-        error={deleteAccount.error ? describeError(deleteAccount.error) : undefined}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      {isLargeText && confirmationField}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md },
+});

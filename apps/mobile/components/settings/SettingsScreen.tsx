@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 
 import { NotificationConsentRow } from '@/components/notifications/NotificationConsentRow';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Row } from '@/components/ui/Row';
@@ -11,9 +12,11 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useOfflineReason } from '@/hooks/settings/useOfflineReason';
 import { t } from '@/i18n';
+import { formatFullDate, getDateInTimezone } from '@/utils/dates';
 
 import { CardCodeRow } from './CardCodeRow';
 import { AppearanceRow, TextSizeRow } from './DisplayRows';
@@ -24,6 +27,7 @@ import { StoreRow } from './StoreRow';
 
 export function SettingsScreen() {
   const router = useRouter();
+  const { isLargeText } = useTheme();
   const profile = useProfile();
   const offlineReason = useOfflineReason();
   const version = Constants.expoConfig?.version;
@@ -35,19 +39,31 @@ export function SettingsScreen() {
       onRefresh={profile.refetch}
     >
       <ResourceView resource={profile} skeleton={<SkeletonRows />}>
-        {({ email, firstName, hasPassword }) => (
+        {({ email, firstName, hasPassword, createdAt }) => (
           <>
+            <RowGroup>
+              <Row
+                leading={!isLargeText && <Avatar firstName={firstName} />}
+                title={email}
+                subtitle={t('settings.memberSince', { date: formatFullDate(getDateInTimezone(createdAt)) })}
+              />
+            </RowGroup>
+
             <SectionHeader title={t('settings.sections.profile')} isSubtle />
             <RowGroup>
               <FirstNameRow firstName={firstName} />
               <StoreRow />
-              <AppearanceRow />
-              <TextSizeRow />
             </RowGroup>
 
             <SectionHeader title={t('notifications.title')} isSubtle />
             <RowGroup>
               <NotificationConsentRow />
+            </RowGroup>
+
+            <SectionHeader title={t('settings.sections.display')} isSubtle />
+            <RowGroup>
+              <AppearanceRow />
+              <TextSizeRow />
             </RowGroup>
 
             <SectionHeader title={t('settings.sections.account')} isSubtle />
@@ -68,10 +84,11 @@ export function SettingsScreen() {
               variant="dangerOutlined"
               onPress={() => router.navigate('/settings/delete-account')}
             />
-            <Text variant="caption" color="muted" align="center">
-              {t('settings.signedInAs', { email })}
-              {version && `\n${t('settings.version', { version })}`}
-            </Text>
+            {version !== undefined && (
+              <Text variant="caption" color="muted" align="center">
+                {t('settings.version', { version })}
+              </Text>
+            )}
           </>
         )}
       </ResourceView>

@@ -6,6 +6,7 @@ import { useSignOut } from '@/hooks/settings/useAccountActions';
 import { t } from '@/i18n';
 import { useWriteQueueStore } from '@/stores/writeQueueStore';
 
+/** Always asks, because signing out erases the card from the phone, and signing in needs a connection. */
 export function SignOutRow() {
   const signOut = useSignOut();
   const unsentCount = useWriteQueueStore((state) => state.writes.length);
@@ -19,11 +20,11 @@ export function SignOutRow() {
         icon="log-out-outline"
         title={t('settings.signOut.title')}
         trailing={null}
-        onPress={() => (hasUnsentWrites ? setIsConfirming(true) : signOut.mutate())}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isOpen={isConfirming}
-        title={hasUnsentWrites ? t('settings.signOut.confirmTitle') : t('settings.signOut.title')}
+        title={hasUnsentWrites ? t('settings.signOut.unsentTitle') : t('settings.signOut.confirmTitle')}
         message={t('settings.signOut.message', { count: unsentCount })}
         confirmLabel={hasUnsentWrites ? t('settings.signOut.confirm') : t('settings.signOut.title')}
         isDestructive={hasUnsentWrites}

@@ -1,9 +1,9 @@
 export const settings = {
   title: 'Settings',
-  sections: { profile: 'Profile', account: 'Account' },
+  sections: { profile: 'Profile', display: 'Display', account: 'Account' },
   notSet: 'Not set',
   needsConnection: 'Needs a connection',
-  signedInAs: 'Signed in as {{email}}',
+  memberSince: 'Member since {{date}}',
   version: 'Damson {{version}}',
   firstName: {
     title: 'First name',
@@ -25,7 +25,7 @@ export const settings = {
     isSet: 'Change',
     setTitle: 'Set a password',
     changeTitle: 'Change password',
-    message: 'Saving signs you out on your other phones. Signing in with a code still works.',
+    message: 'Saving a password signs you out on your other phones.',
     currentLabel: 'Current password',
     currentHint: 'Forgot it? Sign out, choose “Use a password” and type a new one.',
     newLabel: 'New password',
@@ -44,9 +44,10 @@ export const settings = {
   exportData: 'Export my data',
   signOut: {
     title: 'Sign out',
-    confirmTitle: 'Sign out and lose changes?',
+    confirmTitle: 'Sign out?',
+    unsentTitle: 'Sign out and lose changes?',
     message: {
-      zero: 'All your changes have now been sent.',
+      zero: 'Your points and lists stay in your account. You’ll need to sign in again to show your card.',
       one: '1 change hasn’t been sent yet. Connect to the internet first to keep it.',
       other: '{{count}} changes haven’t been sent yet. Connect to the internet first to keep them.',
     },
@@ -59,7 +60,7 @@ export const settings = {
     loyalty: 'Your points, stamps and vouchers',
     history: 'Your savings history and receipts',
     lists: 'Your lists and favourite recipes',
-    sharedListsTitle: 'Shared lists that go with it',
+    sharedListsTitle: 'Shared lists that will be deleted',
     otherMembers: { one: '1 other person loses it too', other: '{{count}} other people lose it too' },
     confirmationWord: 'DELETE',
     confirmationLabel: 'Type {{word}} to confirm',

@@ -33,3 +33,9 @@ test('the chosen store is saved', async () => {
 
   await waitFor(() => expect(api.data.profile.preferredStoreId).toBe(api.data.stores[0].id));
 });
+
+test('"Use a different account" returns to Welcome', async () => {
+  await userEvent.press(await screen.findByRole('button', { name: 'Use a different account' }));
+
+  expect(await screen.findByRole('button', { name: 'E-mail me a code' })).toBeOnTheScreen();
+});

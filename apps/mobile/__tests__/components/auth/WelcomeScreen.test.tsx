@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { api } from '@/__tests__/support/api';
 import { renderApp } from '@/__tests__/support/render';
@@ -15,14 +16,20 @@ describe('on a fresh installation', () => {
   test('an invalid address is refused without a request', async () => {
     await requestCode('mara@example');
 
-    expect(await screen.findByText(/doesn’t look like an e-mail address/)).toBeOnTheScreen();
+    expect(await screen.findByText('Check this e-mail address for typos.')).toBeOnTheScreen();
     expect(api.getRequests('POST /auth/code/request')).toHaveLength(0);
   });
 
   test('a valid address leads to code entry', async () => {
     await requestCode(' Mara@Example.com');
 
-    expect(await screen.findByText(/we sent to mara@example.com/)).toBeOnTheScreen();
+    expect(await screen.findByText('mara@example.com')).toBeOnTheScreen();
+  });
+
+  test('an invite link explains why to sign in', async () => {
+    act(() => router.navigate('/join/K7MQ4XWP'));
+
+    expect(await screen.findByText('Sign in, and we’ll take you to the list.')).toBeOnTheScreen();
   });
 
   test('a failed request is explained beside the field', async () => {

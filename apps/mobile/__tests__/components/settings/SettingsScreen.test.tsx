@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { api } from '@/__tests__/support/api';
 import { renderWithServices } from '@/__tests__/support/render';
@@ -10,6 +10,13 @@ import { useSessionStore } from '@/stores/sessionStore';
 const pressButton = async (name: string | RegExp) =>
   userEvent.press(await screen.findByRole('button', { name }));
 const expectSignedOut = () => waitFor(() => expect(useSessionStore.getState().status).toBe('signedOut'));
+
+async function signOut() {
+  await pressButton('Sign out');
+  await userEvent.press(
+    within(await screen.findByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }),
+  );
+}
 
 async function saveFirstName(firstName: string) {
   await pressButton(/First name/);
@@ -70,12 +77,13 @@ test('an export without a connection says that it needs one', async () => {
   expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
 });
 
-test('signing out with nothing unsent needs no confirmation', async () => {
+test('signing out asks first', async () => {
   await renderWithServices(<SettingsScreen />);
 
   await pressButton('Sign out');
 
-  await expectSignedOut();
+  expect(await screen.findByText(/sign in again to show your card/)).toBeOnTheScreen();
+  expect(useSessionStore.getState().status).toBe('signedIn');
 });
 
 test('signing out clears notifications, exported files and the background task', async () => {
@@ -84,7 +92,7 @@ test('signing out clears notifications, exported files and the background task',
   await adapters.sharing.shareJsonFile('data.json', '{}');
   await adapters.backgroundDelivery.enable();
 
-  await pressButton('Sign out');
+  await signOut();
 
   await expectSignedOut();
   expect(adapters).toMatchObject({
@@ -103,7 +111,7 @@ describe('with an unsent edit', () => {
     await pressButton('Sign out');
   });
 
-  test('signing out asks first', async () => {
+  test('signing out warns of the loss', async () => {
     expect(await screen.findByText(/1 change hasn’t been sent yet/)).toBeOnTheScreen();
     expect(useSessionStore.getState().status).toBe('signedIn');
   });
