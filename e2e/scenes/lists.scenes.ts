@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { ApiClient } from '../support/ApiClient';
-import { createList } from '../support/lists';
+import { addMember, createList } from '../support/lists';
 import { defineScenes, DERIVED_STATES } from '../support/scenes';
+import { createShopper } from '../support/shoppers';
 
 async function getSharedListPath({ api }: { api: ApiClient }): Promise<string> {
   const { items } = await api.get('/lists');
@@ -20,6 +21,14 @@ const createListPath =
     await api.send('PATCH', '/me', { isSetupComplete: true });
     return createList(api, items);
   };
+
+async function joinOtherList({ api }: { api: ApiClient }): Promise<string> {
+  await api.send('PATCH', '/me', { isSetupComplete: true });
+  const owner = await createShopper(api);
+  const listPath = await createList(owner.api, ['Milk', 'Strawberries']);
+  await addMember(owner.api, listPath, api);
+  return listPath;
+}
 
 defineScenes([
   { name: 'lists', path: '/lists', states: DERIVED_STATES },
@@ -44,6 +53,7 @@ defineScenes([
       await typeInput(page, 'tom');
     },
   },
+  { name: 'list-suggestions', path: getSharedListPath, interact: ({ page }) => typeInput(page, 'ch') },
   {
     name: 'list-too-long',
     path: getSharedListPath,
@@ -54,7 +64,37 @@ defineScenes([
     path: getSharedListPath,
     interact: ({ page }) => pressButton(page, /^Edit or delete/),
   },
+  {
+    name: 'list-discard-edit',
+    path: getSharedListPath,
+    async interact({ page }) {
+      await pressButton(page, /^Edit or delete/);
+      await page.getByLabel('Quantity').fill('12');
+      await pressButton(page, 'Close');
+      await page.getByRole('button', { name: 'Discard' }).waitFor();
+    },
+  },
   { name: 'list-menu', path: getSharedListPath, interact: ({ page }) => pressButton(page, /^Options for/) },
+  {
+    name: 'list-rename',
+    path: getSharedListPath,
+    async interact({ page }) {
+      await pressButton(page, /^Options for/);
+      await pressButton(page, 'Rename list');
+      await page.getByLabel('List name').fill('');
+      await pressButton(page, 'Save');
+    },
+  },
+  {
+    name: 'list-leave',
+    account: 'new',
+    path: joinOtherList,
+    async interact({ page }) {
+      await pressButton(page, /^Options for/);
+      await pressButton(page, 'Leave list');
+      await page.getByRole('button', { name: 'Cancel' }).waitFor();
+    },
+  },
   {
     name: 'list-delete',
     path: getSharedListPath,
@@ -74,6 +114,16 @@ defineScenes([
     name: 'list-members',
     path: async (context) => `${await getSharedListPath(context)}/members`,
     states: ['offline', 'long-text'],
+  },
+  {
+    name: 'list-members-guest',
+    account: 'new',
+    path: async (context) => `${await joinOtherList(context)}/members`,
+  },
+  {
+    name: 'list-members-remove',
+    path: async (context) => `${await getSharedListPath(context)}/members`,
+    interact: ({ page }) => pressButton(page, /^Remove/),
   },
   { name: 'list-join', path: '/lists/join', states: ['offline'] },
   {

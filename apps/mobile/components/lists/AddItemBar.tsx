@@ -70,7 +70,7 @@ export function AddItemBar({ list, onAdded }: AddItemBarProps) {
       {error ? (
         <FormError message={error} />
       ) : (
-        (isTyping || input !== '') && (
+        (isTyping || input !== '' || list.items.length === 0) && (
           <ItemSuggestions typedItem={typedItem} isOpen={isOpen} onSelect={addItem} />
         )
       )}

@@ -10,6 +10,7 @@ import {
   type CouponView,
 } from '@/hooks/coupons/useCoupons';
 import { useSavingsEstimate } from '@/hooks/matching/useSavingsEstimate';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { t } from '@/i18n';
 import type { ListItem } from '@/services/api/types';
 import { radii, spacing } from '@/theme/layout';
@@ -27,6 +28,7 @@ function describeCoupons(coupons: CouponView[]): string | null {
 /** The estimated saving on `items`, with one tap to activate their coupons. */
 export function EstimateBanner({ items }: { items: ListItem[] }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { savingCents, offerCount, couponIds } = useSavingsEstimate(items);
   const coupons = (useCoupons().data ?? []).filter(({ id }) => couponIds.includes(id));
   const activateCoupons = useActivateCoupons();
@@ -46,8 +48,8 @@ export function EstimateBanner({ items }: { items: ListItem[] }) {
             ? t('lists.estimate.title', { amount: formatMoney(savingCents) })
             : t('lists.estimate.titleWithoutAmount')}
         </Text>
-        <Text variant="footnote" color="savings">
-          {details.filter(Boolean).join(' · ')}
+        <Text variant={isNarrow ? 'caption' : 'footnote'} color="savings">
+          {details.filter(Boolean).join(isNarrow ? '\n' : ' · ')}
         </Text>
       </View>
       {inactiveCoupons.length > 0 && (

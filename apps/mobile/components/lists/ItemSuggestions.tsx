@@ -13,7 +13,7 @@ import type { Offer } from '@/services/api/types';
 import type { NewItem } from '@/services/sync/listActions';
 import { useListUsageStore } from '@/stores/listUsageStore';
 import { BORDER_WIDTH, radii, spacing } from '@/theme/layout';
-import { searchHistory } from '@/utils/itemHistory';
+import { addToHistory, searchHistory } from '@/utils/itemHistory';
 import { buildOfferItem } from '@/utils/listItems';
 import { suggestOffers } from '@/utils/matching';
 import { formatMoney } from '@/utils/money';
@@ -29,7 +29,7 @@ interface ItemSuggestionsProps {
   onSelect: (item: NewItem) => void;
 }
 
-/** Suggests current offers and the shopper's earlier items. */
+/** Suggests current offers, the shopper's earlier items and, after those, common groceries. */
 export function ItemSuggestions({ typedItem: { text, quantity }, isOpen, onSelect }: ItemSuggestionsProps) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
@@ -37,10 +37,11 @@ export function ItemSuggestions({ typedItem: { text, quantity }, isOpen, onSelec
   const history = useListUsageStore((state) => state.itemHistory);
   const offers =
     text.length >= MIN_OFFER_QUERY_LENGTH ? suggestOffers(index, text, MAX_SUGGESTION_COUNT) : [];
-  const earlierTexts = searchHistory(history, text)
+  const knownTexts = addToHistory(t('lists.add.staples').split(', '), history);
+  const matchingTexts = searchHistory(knownTexts, text)
     .filter((name) => !isOpen(name) && !offers.some(({ title }) => title === name))
     .slice(0, MAX_SUGGESTION_COUNT);
-  if (offers.length === 0 && earlierTexts.length === 0) return null;
+  if (offers.length === 0 && matchingTexts.length === 0) return null;
 
   const offerButtons = offers.map((offer) => (
     <OfferSuggestion
@@ -49,17 +50,17 @@ export function ItemSuggestions({ typedItem: { text, quantity }, isOpen, onSelec
       onPress={() => onSelect({ ...buildOfferItem(offer), quantity })}
     />
   ));
-  const historyChips = earlierTexts.map((name) => (
+  const textChips = matchingTexts.map((name) => (
     <Chip
       key={name}
       label={name}
       aria-label={t('lists.add.suggestion', { name })}
-      icon="time-outline"
+      icon={history.includes(name) ? 'time-outline' : 'add'}
       onPress={() => onSelect({ text: name, quantity })}
     />
   ));
   // Above the keyboard, a small screen has room for one row only.
-  const rows = isNarrow ? [[...historyChips, ...offerButtons]] : [offerButtons, historyChips];
+  const rows = isNarrow ? [[...textChips, ...offerButtons]] : [offerButtons, textChips];
 
   return (
     <View style={styles.suggestions}>

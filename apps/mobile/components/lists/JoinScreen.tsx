@@ -9,7 +9,8 @@ import { Illustration } from '@/components/ui/Illustration';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { createStyles, useTheme } from '@/contexts/ThemeContext';
+import { createStyles } from '@/contexts/ThemeContext';
+import { useHasSpareHeight } from '@/hooks/useHasSpareHeight';
 import { useJoinList } from '@/hooks/lists/useMembership';
 import { t } from '@/i18n';
 import { describeError } from '@/services/api/errorMessages';
@@ -22,7 +23,7 @@ import { inviteSchema } from '@/utils/listSchemas';
 /** A link only fills in `linkCode`: joining shows the shopper's name to others, so it takes a tap. */
 export function JoinScreen({ linkCode }: { linkCode?: string }) {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const hasSpareHeight = useHasSpareHeight();
   const isOffline = useConnectionStore((state) => state.isOffline);
   const { mutate: joinList, isPending } = useJoinList();
   const { control, handleSubmit, setError } = useForm({
@@ -59,7 +60,7 @@ export function JoinScreen({ linkCode }: { linkCode?: string }) {
         />
       }
     >
-      {!isLargeText && (
+      {hasSpareHeight && (
         <View style={styles.hero}>
           <Illustration name="family" size={88} />
         </View>

@@ -7,13 +7,12 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/contexts/ThemeContext';
-import { useSavingsEstimate } from '@/hooks/matching/useSavingsEstimate';
 import { t } from '@/i18n';
 import type { ListView } from '@/services/sync/listOverlay';
 import { radii, spacing, TOUCH_TARGET } from '@/theme/layout';
 import { describeOpenCount } from '@/utils/listItems';
-import { formatMoney } from '@/utils/money';
 
+import { ListSavingStrip } from './ListSavingStrip';
 import { UnsentMark } from './UnsentMark';
 
 const PREVIEW_ITEM_COUNT = 6;
@@ -23,42 +22,25 @@ export function ListCard({ list, onOpenMenu }: { list: ListView; onOpenMenu: () 
   const { id, name, items, members } = list;
   const openItems = items.filter((item) => !item.ticked);
   const tickedCount = items.length - openItems.length;
-  const { savingCents } = useSavingsEstimate(openItems);
   const counts = [
     describeOpenCount(items),
     tickedCount > 0 && t('lists.summary.ticked', { count: tickedCount }),
   ];
   const preview = openItems.slice(0, PREVIEW_ITEM_COUNT).map((item) => item.text);
-  const isShared = members.length > 1;
 
   return (
     <Card isPadded={false}>
-      <Touchable onPress={() => router.push(`/lists/${id}`)} style={styles.content}>
+      <Touchable onPress={() => router.navigate(`/lists/${id}`)} style={styles.content}>
         <View style={styles.heading}>
-          <Text variant="subheading">{name}</Text>
+          <Text variant="subheading" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
           <View style={styles.line}>
             <Text variant="footnote" color="muted" style={styles.counts}>
               {counts.filter(Boolean).join(' · ')}
             </Text>
             {(list.isUnsent ?? items.some((item) => item.isUnsent)) && <UnsentMark />}
-          </View>
-        </View>
-        {items.length > 0 && (
-          <View style={styles.track}>
-            <View style={[styles.progress, { width: `${(tickedCount / items.length) * 100}%` }]} />
-          </View>
-        )}
-        {preview.length > 0 && (
-          <Text variant="footnote" numberOfLines={1}>
-            {preview.join(', ')}
-          </Text>
-        )}
-        {(isShared || savingCents > 0) && (
-          <View style={styles.tags}>
-            {savingCents > 0 && (
-              <Tag tone="savings" label={t('lists.estimate.title', { amount: formatMoney(savingCents) })} />
-            )}
-            {isShared && (
+            {members.length > 1 && (
               <Tag
                 tone="primary"
                 icon="people"
@@ -66,7 +48,18 @@ export function ListCard({ list, onOpenMenu }: { list: ListView; onOpenMenu: () 
               />
             )}
           </View>
+        </View>
+        {tickedCount > 0 && (
+          <View style={styles.track}>
+            <View style={[styles.progress, { width: `${(tickedCount / items.length) * 100}%` }]} />
+          </View>
         )}
+        {preview.length > 0 && (
+          <Text variant="footnote" numberOfLines={2}>
+            {preview.join(', ')}
+          </Text>
+        )}
+        <ListSavingStrip items={openItems} />
       </Touchable>
       <IconButton
         icon="ellipsis-horizontal"
@@ -81,11 +74,17 @@ export function ListCard({ list, onOpenMenu }: { list: ListView; onOpenMenu: () 
 
 const useStyles = createStyles(({ colors }) => ({
   content: { gap: spacing.md, padding: spacing.lg },
-  heading: { gap: spacing.xxs, paddingRight: TOUCH_TARGET - spacing.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { gap: spacing.xs },
+  name: { paddingRight: TOUCH_TARGET - spacing.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   counts: { flexShrink: 1 },
   track: { height: 4, overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.fill },
   progress: { height: '100%', borderRadius: radii.full, backgroundColor: colors.primary },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   menu: { position: 'absolute', top: 6, right: spacing.xs },
 }));

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { OfferSheet } from '@/components/offers/OfferSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useScreenScroll } from '@/components/ui/useScreenScroll';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useDeleteItems } from '@/hooks/lists/useDeleteItems';
 import { useItemDetails } from '@/hooks/lists/useItemDetails';
@@ -44,6 +46,7 @@ export function ListItems({ list, addedCount, onRefresh }: ListItemsProps) {
   const { changeItems } = useListActions();
   const deleteItems = useDeleteItems();
   const refreshControl = useRefreshControl(onRefresh);
+  const { onScroll } = useScreenScroll();
 
   const isInTickedGroup = (item: ListItem) => pinnedGroups.get(item.id) ?? item.ticked;
   const openItems = list.items.filter((item) => !isInTickedGroup(item));
@@ -77,6 +80,11 @@ export function ListItems({ list, addedCount, onRefresh }: ListItemsProps) {
             illustration="shopping-bags"
             title={t('lists.detail.doneTitle')}
             message={t('lists.detail.doneMessage')}
+            action={{
+              label: t('lists.detail.doneAction'),
+              icon: 'qr-code-outline',
+              onPress: () => router.dismissTo('/card'),
+            }}
           />
         );
       case 'openHeader':
@@ -134,6 +142,7 @@ export function ListItems({ list, addedCount, onRefresh }: ListItemsProps) {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
+        onScroll={onScroll}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />

@@ -72,7 +72,7 @@ export function ListMenu({ list, isOpen, onClose, onRemoved }: ListMenuProps) {
           <Row
             icon="people-outline"
             title={t('lists.menu.members')}
-            value={String(list.members.length)}
+            value={t('lists.menu.memberCount', { count: list.members.length })}
             onPress={openMembers}
           />
           <Row

@@ -27,7 +27,7 @@ export function ListScreen({ list, resource }: ListScreenProps) {
 
   const peopleAction = isOwner
     ? { label: t('lists.share.action'), onPress: () => setOpenSheet('share') }
-    : { label: t('lists.menu.members'), onPress: () => router.push(`/lists/${list.id}/members`) };
+    : { label: t('lists.menu.members'), onPress: () => router.navigate(`/lists/${list.id}/members`) };
   const actions = (
     <>
       {isOwner && !isNarrow ? (

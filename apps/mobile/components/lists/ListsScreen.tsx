@@ -7,7 +7,6 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useListActions } from '@/hooks/lists/useListActions';
 import { useLists } from '@/hooks/lists/useLists';
 import { t } from '@/i18n';
@@ -15,6 +14,7 @@ import type { ListView } from '@/services/sync/listOverlay';
 
 import { ListCard } from './ListCard';
 import { ListMenu } from './ListMenu';
+import { ListCardSkeleton } from './ListSkeletons';
 import { NewListSheet } from './NewListSheet';
 
 export function ListsScreen() {
@@ -36,9 +36,12 @@ export function ListsScreen() {
     >
       <ResourceView
         resource={resource}
-        skeleton={[148, 148, 74].map((height, index) => (
-          <Skeleton key={index} height={height} />
-        ))}
+        skeleton={
+          <>
+            <ListCardSkeleton />
+            <ListCardSkeleton />
+          </>
+        }
       >
         {(lists) => (
           <>

@@ -38,7 +38,7 @@ export function MatchTags({ offer, coupon, onOpenOffer }: MatchTagsProps) {
           label={formatCouponTag(coupon)}
           tone="savings"
           icon={coupon.state === 'activated' ? 'checkmark' : 'ticket-outline'}
-          onPress={() => router.push(`/coupons/${coupon.id}`)}
+          onPress={() => router.navigate(`/coupons/${coupon.id}`)}
         />
       )}
     </>

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useIsOwner } from '@/hooks/lists/useIsOwner';
 import { useListStream } from '@/hooks/lists/useListStream';
 import { useRemoveMember } from '@/hooks/lists/useMembership';
@@ -74,6 +75,7 @@ export function MembersScreen({ list, resource }: ListScreenProps) {
       </RowGroup>
       <Text variant="footnote" color="muted">
         {t('lists.members.privacy')}
+        {!isOwner && ` ${t('lists.members.ownerInvites')}`}
       </Text>
       <ShareSheet list={list} isOpen={isSharing} onClose={() => setIsSharing(false)} />
       <ConfirmSheet
@@ -93,13 +95,14 @@ export function MembersScreen({ list, resource }: ListScreenProps) {
 
 function MemberRow({ member, onRemove }: { member: ListMember; onRemove?: () => void }) {
   const isSelf = useSessionStore((state) => state.userId === member.userId);
+  const { isLargeText } = useTheme();
   const name = getMemberName(member);
   const ownName = member.firstName ? t('lists.members.self', { name }) : t('lists.you');
   return (
     <Row
       title={isSelf ? ownName : name}
       subtitle={member.role === 'owner' ? t('lists.members.owner') : undefined}
-      leading={<Avatar firstName={member.firstName} />}
+      leading={!isLargeText && <Avatar firstName={member.firstName} />}
       trailing={
         onRemove && (
           <IconButton

@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Illustration, type IllustrationName } from '@/components/ui/Illustration';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useCreateInvite } from '@/hooks/lists/useMembership';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
@@ -27,7 +29,7 @@ export function ShareSheet({ list, ...sheetProps }: ShareSheetProps) {
   return (
     <Sheet {...sheetProps} title={t('lists.share.title', { name: list.name })}>
       {list.members.length >= max ? (
-        <Notice text={t('lists.limits.members', { max })} />
+        <Notice illustration="family" text={t('lists.limits.members', { max })} />
       ) : (
         <Invite list={list} />
       )}
@@ -56,16 +58,16 @@ function Invite({ list }: { list: ListView }) {
   if (newMember) {
     return (
       <>
-        <Notice text={t('lists.share.joined', { name: getMemberName(newMember) })} />
+        <Notice illustration="family" text={t('lists.share.joined', { name: getMemberName(newMember) })} />
         <Button label={t('lists.share.inviteAgain')} variant="tinted" onPress={restartInvite} />
       </>
     );
   }
-  if (!invite && isOffline) return <Notice text={t('lists.share.offline')} />;
+  if (!invite && isOffline) return <Notice illustration="cloud" text={t('lists.share.offline')} />;
   if (error) {
     return (
       <>
-        <Notice text={describeError(error)} />
+        <Notice illustration="warning" text={describeError(error)} />
         <Button label={t('common.retry')} variant="tinted" onPress={restartInvite} />
       </>
     );
@@ -73,15 +75,19 @@ function Invite({ list }: { list: ListView }) {
   return <InviteCode listName={list.name} invite={invite} />;
 }
 
-function Notice({ text }: { text: string }) {
+function Notice({ illustration, text }: { illustration: IllustrationName; text: string }) {
+  const { isLargeText } = useTheme();
   useAnnouncement(text);
   return (
-    <Text role="alert" color="muted" style={styles.notice}>
-      {text}
-    </Text>
+    <View style={styles.notice}>
+      {!isLargeText && <Illustration name={illustration} size={72} />}
+      <Text role="alert" color="muted" align="center">
+        {text}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { marginBottom: spacing.md },
+  notice: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
 });

@@ -51,6 +51,14 @@ test('does not add an open item twice', async () => {
   expect(screen.getAllByRole('checkbox')).toHaveLength(1);
 });
 
+test('an empty list offers common groceries in one tap', async () => {
+  await renderList();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Add Bread' }));
+
+  await waitFor(() => expect(getServerItems()).toMatchObject([{ text: 'Bread' }]));
+});
+
 test('suggests an earlier item after it has been cleared', async () => {
   await renderList();
   submitInput('Oat milk');

@@ -18,7 +18,7 @@ test('the owner removes a member after confirming', async () => {
   await pressButton('Remove Jonas');
   await pressButton('Remove');
 
-  expect(await screen.findByText('Weekly · 1 of 8')).toBeOnTheScreen();
+  expect(await screen.findByText('Weekly · 1 of 8 members')).toBeOnTheScreen();
 });
 
 test('a removal without a connection says so', async () => {

@@ -44,7 +44,7 @@ test('withdraws the code once someone has joined', async () => {
   Object.assign(list, { members: [...list.members, buildMember('Jonas')], revision: 2 });
   act(() => emitStreamEvent(`/lists/${list.id}/stream`, 'list'));
 
-  expect(await screen.findByText('Jonas has joined, so this code is used up.')).toBeOnTheScreen();
+  expect(await screen.findByText('Jonas has joined your list.')).toBeOnTheScreen();
 });
 
 test('retries after a server error', async () => {
