@@ -22,6 +22,15 @@ defineScenes([
     path: '/recipes',
     interact: ({ page }) => page.getByRole('button', { name: 'Show favourites only' }).click(),
   },
+  {
+    name: 'recipes-no-favourites',
+    account: 'new',
+    async path({ api }) {
+      await api.send('PATCH', '/me', { isSetupComplete: true });
+      return '/recipes';
+    },
+    interact: ({ page }) => page.getByRole('button', { name: 'Show favourites only' }).click(),
+  },
   { name: 'recipe', path: getRecipePath, states: DERIVED_STATES },
   {
     name: 'recipe-steps',

@@ -107,25 +107,24 @@ export function AddIngredientsSheet({ recipe, servings, isOpen, onClose }: AddIn
           action={missingItems.length > 0 ? selectionAction : undefined}
         />
         <RowGroup>
-          {items.map(({ text, quantity }) =>
-            isOnList(text) ? (
-              <Row
-                key={text}
-                title={capitalizeText(text)}
-                subtitle={t('recipes.add.alreadyOpen')}
-                leading={<IconTile icon="checkmark" tone="neutral" size={24} isRound />}
-              />
-            ) : (
-              <ChoiceRow
-                key={text}
-                role="checkbox"
-                title={capitalizeText(text)}
-                value={quantity ?? undefined}
-                isChecked={!uncheckedTexts.includes(text)}
-                onPress={() => toggleItem(text)}
-              />
-            ),
-          )}
+          {missingItems.map(({ text, quantity }) => (
+            <ChoiceRow
+              key={text}
+              role="checkbox"
+              title={capitalizeText(text)}
+              value={quantity ?? undefined}
+              isChecked={!uncheckedTexts.includes(text)}
+              onPress={() => toggleItem(text)}
+            />
+          ))}
+          {skippedTexts.map((text) => (
+            <Row
+              key={text}
+              title={capitalizeText(text)}
+              subtitle={t('recipes.add.alreadyOpen')}
+              leading={<IconTile icon="checkmark" tone="neutral" size={24} isRound />}
+            />
+          ))}
         </RowGroup>
       </Sheet>
       <ListPickerSheet

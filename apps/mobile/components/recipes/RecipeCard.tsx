@@ -25,7 +25,7 @@ export function RecipeCard({ recipe, offerCount }: RecipeCardProps) {
   const isFeatured = offerCount !== undefined;
   return (
     <Card isPadded={false} style={styles.card}>
-      <Touchable onPress={() => router.push(`/recipes/${recipe.id}`)} style={styles.content}>
+      <Touchable onPress={() => router.navigate(`/recipes/${recipe.id}`)} style={styles.content}>
         <RemoteImage
           url={recipe.imageUrl}
           fit="cover"
@@ -60,12 +60,7 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
   content: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm },
   image: { aspectRatio: isLargeText ? 1.8 : 4 / 3, borderRadius: radii.md, backgroundColor: colors.fill },
   featuredImage: { aspectRatio: 1.8 },
-  details: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.xs,
-  },
+  details: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

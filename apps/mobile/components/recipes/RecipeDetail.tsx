@@ -8,7 +8,7 @@ import { OfflineStrip, type Freshness } from '@/components/ui/OfflineStrip';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { t } from '@/i18n';
 import type { Recipe } from '@/services/api/types';
@@ -22,12 +22,16 @@ import { ServingsStepper } from './ServingsStepper';
 
 export function RecipeDetail({ recipe, resource }: { recipe: Recipe; resource: Freshness }) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const isScreenActive = useIsScreenActive();
   const [servings, setServings] = useState(recipe.servings);
   const [isAdding, setIsAdding] = useState(false);
 
   const addButton = recipe.ingredients.length > 0 && (
-    <Button label={t('recipes.detail.addToList')} onPress={() => setIsAdding(true)} />
+    <Button
+      label={t(isLargeText ? 'recipes.detail.shortAddToList' : 'recipes.detail.addToList')}
+      onPress={() => setIsAdding(true)}
+    />
   );
 
   return (

@@ -18,8 +18,7 @@ import { BORDER_WIDTH, GUTTER, spacing, TOUCH_TARGET } from '@/theme/layout';
 
 import { FavouriteButton } from './FavouriteButton';
 
-const IMAGE_ASPECT_RATIO = 1.5;
-const SCRIM_HEIGHT_RATIO = 2;
+const IMAGE_ASPECT_RATIO = 1.8;
 const BAR_HEIGHT = TOUCH_TARGET + 2 * spacing.sm;
 
 /** Scrolls `children` below the recipe's picture. The top bar turns solid as the picture leaves. */
@@ -41,7 +40,7 @@ export function RecipeHeroLayout({ recipe, children }: { recipe: Recipe; childre
         {/* Keeps the status bar legible on any picture. */}
         <LinearGradient
           colors={[colors.background, `${colors.background}00`]}
-          style={[styles.scrim, { height: insets.top * SCRIM_HEIGHT_RATIO }]}
+          style={[styles.scrim, { height: insets.top + BAR_HEIGHT }]}
         />
         <Animated.View style={[StyleSheet.absoluteFill, styles.barBackground, solidBarStyle]} />
         <BackButton fallback="/recipes" />

@@ -4,12 +4,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useRecipes } from '@/hooks/recipes/useRecipes';
 import { t } from '@/i18n';
 
 import { RecipeDetail } from './RecipeDetail';
+import { RecipeDetailSkeleton } from './RecipeSkeletons';
 
 export function RecipeScreen({ recipeId }: { recipeId: string }) {
   const recipes = useRecipes();
@@ -18,16 +17,7 @@ export function RecipeScreen({ recipeId }: { recipeId: string }) {
 
   return (
     <Screen header={<ScreenHeader title={t('recipes.detail.fallbackTitle')} backFallback="/recipes" />}>
-      <ResourceView
-        resource={recipes}
-        skeleton={
-          <>
-            <Skeleton height={200} />
-            <Skeleton height={28} width="60%" />
-            <SkeletonRows />
-          </>
-        }
-      >
+      <ResourceView resource={recipes} skeleton={<RecipeDetailSkeleton />}>
         {() => (
           <EmptyState
             illustration="cooking"

@@ -1,22 +1,20 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { GRID_GAP, GridCell } from '@/components/ui/GridCell';
+import { GridCell } from '@/components/ui/GridCell';
 import { IconButton } from '@/components/ui/IconButton';
 import { ResourceList } from '@/components/ui/ResourceList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useFavouriteIds } from '@/hooks/recipes/useFavourites';
 import { useRecipes } from '@/hooks/recipes/useRecipes';
 import { NO_RECIPE_FILTER, useRecipeSearch } from '@/hooks/recipes/useRecipeSearch';
 import { t } from '@/i18n';
-import { radii, TOUCH_TARGET } from '@/theme/layout';
 
 import { RecipeCard } from './RecipeCard';
 import { RecipeGridHeader } from './RecipeGridHeader';
+import { RecipeGridSkeleton } from './RecipeSkeletons';
 
 export function RecipesScreen() {
   const recipes = useRecipes();
@@ -26,7 +24,7 @@ export function RecipesScreen() {
   const { isFavouritesOnly } = search.filter;
   const emptyReason = isFavouritesOnly && !hasFavourites ? 'noFavourites' : 'noResults';
 
-  const favouritesToggle = (
+  const favouritesToggle = Boolean(recipes.data?.length) && (
     <IconButton
       icon={isFavouritesOnly ? 'heart' : 'heart-outline'}
       variant={isFavouritesOnly ? 'filled' : 'outlined'}
@@ -59,7 +57,7 @@ export function RecipesScreen() {
             action={{ label: t('recipes.browseAll'), onPress: () => search.updateFilter(NO_RECIPE_FILTER) }}
           />
         }
-        skeleton={<RecipesSkeleton />}
+        skeleton={<RecipeGridSkeleton />}
         empty={
           <EmptyState
             illustration="cooking"
@@ -72,22 +70,3 @@ export function RecipesScreen() {
     </Screen>
   );
 }
-
-function RecipesSkeleton() {
-  return (
-    <>
-      <Skeleton height={TOUCH_TARGET} radius={radii.md} />
-      <Skeleton height={36} width="80%" radius={radii.full} />
-      <Skeleton height={248} />
-      <View style={styles.skeletonRow}>
-        <Skeleton height={184} style={styles.skeletonCard} />
-        <Skeleton height={184} style={styles.skeletonCard} />
-      </View>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  skeletonRow: { flexDirection: 'row', gap: GRID_GAP },
-  skeletonCard: { flex: 1 },
-});

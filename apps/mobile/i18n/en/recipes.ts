@@ -34,6 +34,7 @@ export const recipes = {
     onOffer: 'On offer',
     coupon: 'Coupon',
     addToList: 'Add ingredients to list',
+    shortAddToList: 'Add to list',
     missingTitle: 'This recipe isn’t available',
     missingMessage: 'It’s no longer in our collection, but plenty of others are.',
   },
