@@ -1,11 +1,11 @@
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useNotifications } from '@/hooks/notifications/useNotifications';
 import { t } from '@/i18n';
 
 import { EmptyInbox } from './EmptyInbox';
+import { InboxSkeleton } from './InboxSkeleton';
 import { NotificationList } from './NotificationList';
 
 export function InboxScreen() {
@@ -18,7 +18,7 @@ export function InboxScreen() {
       onRefresh={inbox.refetch}
       isScrollable={!hasItems}
     >
-      <ResourceView resource={inbox} skeleton={<SkeletonRows />}>
+      <ResourceView resource={inbox} skeleton={<InboxSkeleton />}>
         {() => (hasItems ? <NotificationList inbox={inbox} /> : <EmptyInbox />)}
       </ResourceView>
     </Screen>

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/ui/PagedList';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useMarkAllRead } from '@/hooks/notifications/useMarkAllRead';
+import { useNotificationConsent } from '@/hooks/notifications/useNotificationConsent';
 import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
 import type { PagedResource } from '@/hooks/resource';
 import { t } from '@/i18n';
@@ -10,10 +12,12 @@ import type { NotificationPage } from '@/services/api/types';
 import { spacing } from '@/theme/layout';
 
 import { NotificationCard } from './NotificationCard';
+import { NotificationConsentRow } from './NotificationConsentRow';
 
 export function NotificationList({ inbox }: { inbox: PagedResource<NotificationPage> }) {
   const openNotification = useOpenNotification();
   const markAllRead = useMarkAllRead();
+  const { isEnabled } = useNotificationConsent();
   const unreadCount = inbox.data?.unreadCount ?? 0;
   const action = {
     label: t('notifications.markAllRead'),
@@ -29,6 +33,11 @@ export function NotificationList({ inbox }: { inbox: PagedResource<NotificationP
       )}
       header={
         <View style={styles.header}>
+          {!isEnabled && (
+            <RowGroup>
+              <NotificationConsentRow />
+            </RowGroup>
+          )}
           <SectionHeader
             title={t('notifications.unreadCount', { count: unreadCount })}
             isSubtle
@@ -41,5 +50,5 @@ export function NotificationList({ inbox }: { inbox: PagedResource<NotificationP
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -4,12 +4,21 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { api } from '@/__tests__/support/api';
 import { renderApp, renderWithServices } from '@/__tests__/support/render';
 import { InboxScreen } from '@/components/notifications/InboxScreen';
+import { setNotificationPermission } from '@/stores/notificationPermissionStore';
 
 test('an empty inbox offers to turn on reminders', async () => {
   await renderWithServices(<InboxScreen />);
 
   expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
   expect(screen.getByLabelText('Reminders')).toBeOnTheScreen();
+});
+
+test('an inbox with entries says when the system blocks notifications', async () => {
+  api.data.notifications = [buildNotification()];
+  setNotificationPermission('denied');
+  await renderWithServices(<InboxScreen />);
+
+  expect(await screen.findByText('Enable in system settings')).toBeOnTheScreen();
 });
 
 test('only unread notifications are marked as new', async () => {
