@@ -152,7 +152,7 @@ export function ListItems({ list, addedCount, onRefresh }: ListItemsProps) {
         onDelete={handlers.onDelete}
         onClose={() => setEditedItem(null)}
       />
-      <OfferSheet offerId={openOfferId} onClose={() => setOpenOfferId(undefined)} />
+      <OfferSheet offerId={openOfferId} canAddToList={false} onClose={() => setOpenOfferId(undefined)} />
     </>
   );
 }

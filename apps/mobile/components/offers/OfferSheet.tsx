@@ -34,10 +34,12 @@ const LONG_TITLE_LENGTH = 60;
 interface OfferSheetProps {
   /** The sheet is closed while this is undefined. */
   offerId: string | undefined;
+  /** False where the sheet opens from a list item, which adding the offer would duplicate. */
+  canAddToList?: boolean;
   onClose: () => void;
 }
 
-export function OfferSheet({ offerId, onClose }: OfferSheetProps) {
+export function OfferSheet({ offerId, canAddToList = true, onClose }: OfferSheetProps) {
   const offers = useOffers();
   const offer = offers.data?.find(({ id }) => id === offerId);
   const hasEnded = offers.data !== undefined && !offer;
@@ -48,11 +50,9 @@ export function OfferSheet({ offerId, onClose }: OfferSheetProps) {
       isOpen={offerId !== undefined}
       onClose={onClose}
       footer={
-        offer ? (
-          <AddToListButton offer={offer} variant="filled" onToggled={onClose} />
-        ) : (
-          hasEnded && <Button label={t('offers.ended.action')} onPress={onClose} />
-        )
+        offer
+          ? canAddToList && <AddToListButton offer={offer} variant="filled" onToggled={onClose} />
+          : hasEnded && <Button label={t('offers.ended.action')} onPress={onClose} />
       }
     >
       <ResourceView resource={offers} skeleton={<OfferSkeleton pictureHeight={PICTURE_HEIGHT} />}>

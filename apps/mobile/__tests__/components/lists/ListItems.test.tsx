@@ -209,6 +209,15 @@ describe('offers and coupons', () => {
     expect(await screen.findByRole('heading', { name: 'Ripe avocado' })).toBeOnTheScreen();
   });
 
+  test('an offer opened from its item cannot be added again', async () => {
+    await renderItems('Avocados');
+
+    await pressButton('On offer € 0.89: Ripe avocado');
+
+    await screen.findByRole('heading', { name: 'Ripe avocado' });
+    expect(screen.queryByRole('button', { name: /^Add to list/ })).not.toBeOnTheScreen();
+  });
+
   test('an item whose offer is over says so', async () => {
     await renderItems({ text: 'Strawberries', sourceType: 'offer', sourceId: 'ended-offer' });
 
