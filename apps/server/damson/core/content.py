@@ -78,10 +78,11 @@ class ContentCache(Generic[ValueT]):
     """
 
     def __init__(self, load: Callable[[date], ValueT], max_entries: int) -> None:
-        self._load = lru_cache(max_entries)(lambda _version, on_date: load(on_date))
+        # Two versions, because requests that started before an edit still ask for the previous one.
+        self._get_loader = lru_cache(2)(lambda _version: lru_cache(max_entries)(load))
         # Concurrent requests after an edit wait for one load instead of each running their own.
         self._lock = Lock()
 
     def get(self, version: UUID | None, on_date: date) -> ValueT:
         with self._lock:
-            return self._load(version, on_date)
+            return self._get_loader(version)(on_date)
