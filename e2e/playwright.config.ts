@@ -18,7 +18,7 @@ export default defineConfig<SceneOptions>({
   outputDir: path.join(OUTPUT_DIRECTORY, 'playwright'),
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs a browser and an API server.
-  workers: 1,
+  workers: '50%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
