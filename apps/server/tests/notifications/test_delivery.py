@@ -10,11 +10,11 @@ from tests.support.shoppers import create_client
 from tests.support.tills import get_items
 
 
-def claim(client):
+def claim_notifications(client):
     return client.post("/me/notifications/claim").json["items"]
 
 
-def register(shopper, token="device-1"):
+def register_push_token(shopper, token="device-1"):
     assert shopper.client.put("/me/push-token", json={"token": token, "platform": "ios"}).status_code == 204
 
 
@@ -33,41 +33,42 @@ def notification(subscriber, add_row):
 def test_concurrent_claims_return_a_notification_once(app, subscriber, notification):
     clients = [create_client(app, subscriber.access_token) for _ in range(6)]
 
-    assert [item for items in run_concurrently(claim, clients) for item in items] == [notification]
+    claims = run_concurrently(claim_notifications, clients)
+    assert [item for items in claims for item in items] == [notification]
 
 
 def test_claimed_notification_stays_unread_in_the_inbox(subscriber, notification):
-    claim(subscriber.client)
+    claim_notifications(subscriber.client)
 
     assert get_items(subscriber, "/me/notifications") == [notification]
 
 
 def test_claim_returns_nothing_of_another_shopper(create_shopper, notification):
-    assert claim(create_shopper(notify_consent=True).client) == []
+    assert claim_notifications(create_shopper(notify_consent=True).client) == []
 
 
 def test_phone_with_a_token_claims_when_no_relay_is_configured(subscriber, notification):
-    register(subscriber)
+    register_push_token(subscriber)
 
     relay_notifications()
 
-    assert claim(subscriber.client) == [notification]
+    assert claim_notifications(subscriber.client) == [notification]
 
 
 def test_shopper_without_a_token_claims_although_a_relay_is_configured(subscriber, notification, relay):
     relay_notifications()
 
-    assert (relay.requests, claim(subscriber.client)) == ([], [notification])
+    assert (relay.requests, claim_notifications(subscriber.client)) == ([], [notification])
 
 
 def test_claim_leaves_a_notification_to_the_relay(subscriber, notification, relay):
-    register(subscriber)
+    register_push_token(subscriber)
 
-    assert claim(subscriber.client) == []
+    assert claim_notifications(subscriber.client) == []
 
 
 def test_relay_receives_a_notification_once(subscriber, notification, relay):
-    register(subscriber)
+    register_push_token(subscriber)
 
     run_concurrently(lambda _index: relay_notifications(), range(4))
     relay_notifications()
@@ -86,7 +87,7 @@ def test_relay_receives_a_notification_once(subscriber, notification, relay):
 def test_failed_request_is_retried_with_the_same_key_until_it_succeeds(
     subscriber, notification, relay, clock
 ):
-    register(subscriber)
+    register_push_token(subscriber)
     relay.is_refused = lambda _payload: len(relay.requests) < 3
 
     for _ in range(5):
@@ -100,7 +101,7 @@ def test_refused_notification_does_not_block_the_others(create_shopper, add_row,
     monkeypatch.setattr(delivery, "BATCH_SIZE", 2)
     tokens = [f"device-{index}" for index in range(5)]
     for token in tokens:
-        register(create_shopper(notify_consent=True), token)
+        register_push_token(create_shopper(notify_consent=True), token)
     add_row(build_campaign())
     create_notifications()
     relay.is_refused = lambda payload: payload is relay.requests[0][1]
@@ -119,8 +120,8 @@ def test_neither_route_delivers_an_obsolete_notification(subscriber, notificatio
     else:
         clock.advance(days=21)
 
-    claimed = claim(subscriber.client)
-    register(subscriber)
+    claimed = claim_notifications(subscriber.client)
+    register_push_token(subscriber)
     relay_notifications()
 
     assert (claimed, relay.requests) == ([], [])
@@ -128,7 +129,7 @@ def test_neither_route_delivers_an_obsolete_notification(subscriber, notificatio
 
 @pytest.mark.parametrize(("method", "path"), [("DELETE", "/me/push-token"), ("POST", "/auth/signout")])
 def test_removed_token_receives_nothing(subscriber, notification, relay, method, path):
-    register(subscriber)
+    register_push_token(subscriber)
 
     assert subscriber.client.open(path, method=method).status_code == 204
     relay_notifications()
@@ -137,8 +138,8 @@ def test_removed_token_receives_nothing(subscriber, notification, relay, method,
 
 
 def test_token_belongs_to_the_account_that_registered_it_last(subscriber, shopper, notification, relay):
-    register(subscriber)
-    register(shopper)
+    register_push_token(subscriber)
+    register_push_token(shopper)
 
     relay_notifications()
 
@@ -146,8 +147,8 @@ def test_token_belongs_to_the_account_that_registered_it_last(subscriber, shoppe
 
 
 def test_new_token_replaces_the_previous_one_of_the_session(subscriber, notification, relay):
-    register(subscriber, "device-1")
-    register(subscriber, "device-2")
+    register_push_token(subscriber, "device-1")
+    register_push_token(subscriber, "device-2")
 
     relay_notifications()
 
