@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { OfferSheet } from '@/components/offers/OfferSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCell } from '@/components/ui/ListCell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { useScreenScroll } from '@/components/ui/useScreenScroll';
@@ -125,6 +126,7 @@ export function ListItems({ list, addedCount, onRefresh }: ListItemsProps) {
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         data={rows}
         renderItem={renderRow}

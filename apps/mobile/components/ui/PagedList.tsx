@@ -8,6 +8,7 @@ import { t } from '@/i18n';
 import { GUTTER, spacing } from '@/theme/layout';
 
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 import { useScreenScroll } from './useScreenScroll';
 
@@ -33,6 +34,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={resource.data?.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Resource } from '@/hooks/resource';
 import { GUTTER, spacing } from '@/theme/layout';
 
+import { ListCell } from './ListCell';
 import { ResourceView } from './ResourceView';
 import { useRefreshControl } from './useRefreshControl';
 import { useScreenScroll } from './useScreenScroll';
@@ -40,6 +41,7 @@ export function ResourceList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       contentContainerStyle={[styles.list, { paddingBottom: bottomInset + spacing.md }]}
       {...listProps}
       ref={listRef}
